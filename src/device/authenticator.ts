@@ -1,0 +1,8 @@
+export type AuthResult = 'success' | 'cancel' | 'failure';
+
+export interface Authenticator {
+  /** The strongest check that the phone has set up. */
+  enrolment(): Promise<'biometrics' | 'passcode' | 'none'>;
+  /** Shows the system prompt, during which the app may go inactive or to the background. */
+  authenticate(options: { reason: string; allowPasscode: boolean }): Promise<AuthResult>;
+}

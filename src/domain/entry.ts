@@ -1,0 +1,45 @@
+import type { DayKey } from './days';
+import type { Mood } from './mood';
+
+export const CONTEXT_STATUSES = ['pending', 'done', 'unavailable', 'removed'] as const;
+
+/** A rule for writing only: an import can bring a fuller day. */
+export const MAX_ENTRIES_PER_DAY = 10;
+
+/** Where a moment happened, and under what sky. */
+export interface Context {
+  lat: number | null;
+  lon: number | null;
+  placeName: string | null;
+  tempC: number | null;
+  weatherCode: string | null;
+  contextStatus: (typeof CONTEXT_STATUSES)[number];
+}
+
+export const NO_CONTEXT = {
+  lat: null,
+  lon: null,
+  placeName: null,
+  tempC: null,
+  weatherCode: null,
+  contextStatus: 'unavailable',
+} as const satisfies Context;
+
+export interface Entry extends Context {
+  id: string;
+  dayKey: DayKey;
+  /** The order within its day, from 1. */
+  sequence: number;
+  createdAt: string;
+  updatedAt: string;
+  /** Minutes east of UTC at capture; null shows the time in the phone's zone. */
+  utcOffsetMin: number | null;
+  /** Added to a past day, so its time says nothing about the moment. */
+  backfilled: boolean;
+  /** `photos/….jpg`. Like the mood, it is null only in imported entries. */
+  photoPath: string | null;
+  /** `thumbs/….jpg`. */
+  thumbPath: string | null;
+  mood: Mood | null;
+  note: string;
+}

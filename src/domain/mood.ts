@@ -1,0 +1,5 @@
+export const MOODS = [1, 2, 3, 4, 5] as const;
+
+export type Mood = (typeof MOODS)[number];
+
+export const MOOD_NAMES = { 1: 'awful', 2: 'bad', 3: 'okay', 4: 'good', 5: 'great' } as const;
