@@ -1,0 +1,33 @@
+import { toast } from 'burnt';
+import { noop } from 'es-toolkit/function';
+import * as Haptics from 'expo-haptics';
+import { Platform } from 'react-native';
+
+import type { Feedback } from '@/device/system';
+
+const SECONDS = { done: 2.5, error: 5 };
+
+// Burnt multiplies its duration by 1000 and passes it where Android expects LENGTH_LONG, which is 1.
+const ANDROID_LONG = 0.001;
+
+function playHaptic(kind: 'selection' | 'success') {
+  if (Platform.OS === 'android') {
+    // Unlike the other calls, this one obeys the phone's touch-feedback setting.
+    const { Clock_Tick, Confirm } = Haptics.AndroidHaptics;
+    return Haptics.performAndroidHapticsAsync(kind === 'selection' ? Clock_Tick : Confirm);
+  }
+  return kind === 'selection'
+    ? Haptics.selectionAsync()
+    : Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+}
+
+export const feedback: Feedback = {
+  toast(title, kind) {
+    const duration = Platform.OS === 'android' ? ANDROID_LONG : SECONDS[kind];
+    toast({ title, preset: kind, duration });
+  },
+  haptic(kind) {
+    // A phone that lacks the effect rejects.
+    playHaptic(kind).catch(noop);
+  },
+};
