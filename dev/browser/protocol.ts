@@ -1,0 +1,76 @@
+// What the browser entry, its panel and the browser tests agree on. Node can load this file.
+import type { AuthResult } from '@/device/authenticator';
+import type { Device } from '@/device/device';
+import type { LocalNotification } from '@/device/notifications';
+import type { AppState } from '@/device/system';
+
+/** A call that meets `hangs` waits until the setting changes, then follows the new one. */
+export interface StandIns {
+  /** The gallery always works. */
+  camera: 'allowed' | 'refused' | 'broken';
+  location: 'allowed' | 'refused' | 'hangs';
+  notifications: 'allowed' | 'refused';
+  enrolment: 'biometrics' | 'passcode' | 'none';
+  authResult: AuthResult | 'hangs';
+  /** `fails` is transient and `refuses` is final. `none`, as in a release, applies from launch. */
+  weather: 'works' | 'slow' | 'hangs' | 'fails' | 'refuses' | 'none';
+  /** `full` fails file writes, inserts and updates. Deleting still works. */
+  storage: 'free' | 'full';
+  /** `slow` holds each SELECT for 500 ms. `failsOnce` throws on the next statement, then works. */
+  database: 'works' | 'slow' | 'failsOnce' | 'fails';
+}
+
+export const DEFAULT_STAND_INS: StandIns = {
+  camera: 'allowed',
+  location: 'allowed',
+  notifications: 'allowed',
+  enrolment: 'biometrics',
+  authResult: 'success',
+  weather: 'works',
+  storage: 'free',
+  database: 'works',
+};
+
+/** What the app has asked of the phone since launch. */
+export interface Observed {
+  scheduled: readonly LocalNotification[];
+  weatherRequests: readonly { lat: number; lon: number; time: string }[];
+  authPrompts: readonly { reason: string; allowPasscode: boolean }[];
+  settingsOpened: number;
+  keptAwake: boolean;
+  coveredInSwitcher: boolean;
+}
+
+/** Applies to the next launch only. */
+export interface LaunchRequest {
+  standIns?: Partial<StandIns>;
+  /** The app starts because a notification was tapped. */
+  fromNotification?: boolean;
+}
+
+/** Where a `LaunchRequest` waits in `sessionStorage`. */
+export const LAUNCH_KEY = 'launch-request';
+
+/** In seconds. The wall clock can go back, and its jump outlasts a reload. */
+export interface ClockJump {
+  wall?: number;
+  monotonic?: number;
+}
+
+export interface Phone {
+  device: Device;
+  set(patch: Partial<StandIns>): void;
+  observed(): Observed;
+  setAppState(state: AppState): void;
+  jumpClock(jump: ClockJump): void;
+  tapNotification(): void;
+  /** Leaves a picture for `camera.recover`. */
+  leavePhoto(bytes: Uint8Array): Promise<void>;
+}
+
+declare global {
+  interface Window {
+    /** Set as the app starts to render. */
+    phone: Phone;
+  }
+}
