@@ -10,6 +10,9 @@ const SECONDS = { done: 2.5, error: 5 };
 // Burnt multiplies its duration by 1000 and passes it where Android expects LENGTH_LONG, which is 1.
 const ANDROID_LONG = 0.001;
 
+// An iOS toast cuts its text after two short lines, and has room for more without its icon.
+const FITS_BESIDE_ICON = 36;
+
 function playHaptic(kind: 'selection' | 'success') {
   if (Platform.OS === 'android') {
     // Unlike the other calls, this one obeys the phone's touch-feedback setting.
@@ -24,7 +27,8 @@ function playHaptic(kind: 'selection' | 'success') {
 export const feedback: Feedback = {
   toast(title, kind) {
     const duration = Platform.OS === 'android' ? ANDROID_LONG : SECONDS[kind];
-    toast({ title, preset: kind, duration });
+    const crowded = Platform.OS === 'ios' && title.length > FITS_BESIDE_ICON;
+    toast({ title, preset: crowded ? 'none' : kind, duration });
   },
   haptic(kind) {
     // A phone that lacks the effect rejects.

@@ -1,0 +1,59 @@
+import { utimesSync } from 'node:fs';
+import { expect, test, vi } from 'vitest';
+
+import { coded } from './expo-file-system';
+import { loadAdapter } from './phone';
+
+async function load(os) {
+  const picker = {
+    requestCameraPermissionsAsync: vi.fn(async () => ({ granted: true })),
+    launchCameraAsync: vi.fn(),
+    launchImageLibraryAsync: vi.fn(async () => ({ canceled: true, assets: null })),
+    getPendingResultAsync: vi.fn(async () => null),
+  };
+  const phone = await loadAdapter('camera', os, { 'expo-image-picker': picker });
+  const result = { canceled: false, assets: [{ uri: phone.put('Caches/ImagePicker/new') }] };
+  return { ...phone, picker, result };
+}
+
+test('a picked photo ends up as the only copy', async () => {
+  const { camera, picker, result, put, has, folderAt } = await load('android');
+  put('Caches/ImagePicker/raw');
+  picker.launchCameraAsync.mockResolvedValue(result);
+  expect(await camera.pick('camera', 'temp/work/photo')).toBe('picked');
+  expect(has('Caches/temp/work/photo')).toBe(true);
+  expect(folderAt('Caches/ImagePicker').list()).toEqual([]);
+});
+
+test('the gallery asks for no permission', async () => {
+  const { camera, picker } = await load('ios');
+  expect(await camera.pick('gallery', 'temp/photo')).toBe('cancelled');
+  expect(picker.requestCameraPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('a refused camera, or refused storage on an old Android, is "denied"', async () => {
+  const { camera, picker } = await load('android');
+  picker.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  expect(await camera.pick('camera', 'temp/photo')).toBe('denied');
+  picker.launchCameraAsync.mockRejectedValue(coded('ERR_USER_REJECTED_PERMISSIONS'));
+  expect(await camera.pick('camera', 'temp/photo')).toBe('denied');
+});
+
+test('iOS never starts a camera that is not there', async () => {
+  const { camera, picker, swift } = await load('ios');
+  swift.hasCamera.mockResolvedValue(false);
+  await expect(camera.pick('camera', 'temp/photo')).rejects.toThrow('no camera');
+  expect(picker.launchCameraAsync).not.toHaveBeenCalled();
+});
+
+test('a photo taken while the app was stopped outlasts the tidying at launch', async () => {
+  const { camera, picker, result, put, has } = await load('android');
+  utimesSync(new URL(put('Caches/ImagePicker/old')), 1, 1);
+  (await import('@/native/leftovers')).removeLeftovers(2000);
+  expect(has('Caches/ImagePicker/old')).toBe(false);
+
+  expect(await camera.recover('temp/photo')).toBe(false);
+  picker.getPendingResultAsync.mockResolvedValueOnce(result);
+  expect(await camera.recover('temp/photo')).toBe(true);
+  expect(has('Caches/temp/photo')).toBe(true);
+});
