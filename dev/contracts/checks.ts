@@ -1,6 +1,7 @@
 import type { Device } from '@/device/device';
 
 import { archiverContract } from './archiver';
+import { clockContract } from './clock';
 import { databaseContract } from './database';
 import { filesContract } from './files';
 import { imagesContract } from './images';
@@ -12,6 +13,7 @@ const CONTRACTS = {
   files: filesContract,
   archiver: archiverContract,
   images: imagesContract,
+  clock: clockContract,
 };
 
 /** What every device must pass. They need no test runner, and never touch the journal. */
