@@ -25,6 +25,11 @@ export const NO_CONTEXT = {
   contextStatus: 'unavailable',
 } as const satisfies Context;
 
+export const CONTEXT_FIELDS = Object.keys(NO_CONTEXT) as (keyof Context)[];
+
+export const hasWeather = (context: Context): boolean =>
+  context.weatherCode !== null || context.tempC !== null;
+
 export interface Entry extends Context {
   id: string;
   dayKey: DayKey;

@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit/function';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import { DAY_MS, dayAtOffset, dayToDate, MINUTE_MS, type DayKey } from './days';
 
@@ -19,7 +19,13 @@ const wallClockIn = memoize(
 export function utcOffsetIn(timeZone: string, instant: number): number {
   const parts = wallClockIn(timeZone).formatToParts(instant);
   const part = (type: string) => Number(parts.find((each) => each.type === type)?.value);
-  const wall = Date.UTC(part('year'), part('month') - 1, part('day'), part('hour'), part('minute'));
+  const wall = Date.UTC(
+    part('year'),
+    part('month') - 1,
+    part('day'),
+    part('hour') % 24,
+    part('minute'),
+  );
   return wall / MINUTE_MS - Math.floor(instant / MINUTE_MS);
 }
 

@@ -1,0 +1,51 @@
+export type Sky =
+  | 'clear'
+  | 'fair'
+  | 'partlyCloudy'
+  | 'cloudy'
+  | 'fog'
+  | 'lightRain'
+  | 'rain'
+  | 'heavyRain'
+  | 'showers'
+  | 'sleet'
+  | 'lightSnow'
+  | 'snow'
+  | 'heavySnow'
+  | 'thunder'
+  | 'unknown';
+
+/** MET Norway's symbol codes are built from words, so the first word that matches decides. */
+const SKY_BY_WORD: readonly [RegExp, Sky][] = [
+  [/thunder/, 'thunder'],
+  [/sleet/, 'sleet'],
+  [/^lightsnow/, 'lightSnow'],
+  [/^heavysnow/, 'heavySnow'],
+  [/^snow/, 'snow'],
+  [/^heavyrain/, 'heavyRain'],
+  [/rainshowers/, 'showers'],
+  [/^lightrain/, 'lightRain'],
+  [/^rain/, 'rain'],
+  [/^fog/, 'fog'],
+  [/^cloudy/, 'cloudy'],
+  [/^partlycloudy/, 'partlyCloudy'],
+  [/^fair/, 'fair'],
+  [/^clearsky/, 'clear'],
+];
+
+export const skyOf = (weatherCode: string): Sky =>
+  SKY_BY_WORD.find(([word]) => word.test(weatherCode))?.[1] ?? 'unknown';
+
+export const isNight = (weatherCode: string): boolean => weatherCode.endsWith('_night');
+
+/** The skies that can be chosen by hand. */
+export const COMMON_WEATHER_CODES = [
+  'clearsky_day',
+  'partlycloudy_day',
+  'cloudy',
+  'fog',
+  'rain',
+  'rainandthunder',
+  'sleet',
+  'snow',
+] as const;
