@@ -24,6 +24,11 @@ export const dayAtOffset = (instant: number, utcOffsetMin: number): DayKey =>
 export const addDays = (day: DayKey, count: number): DayKey =>
   dayAtOffset((dayNumber(day) + count) * DAY_MS, 0);
 
+export function isDayKey(value: unknown): value is DayKey {
+  if (typeof value !== 'string' || !/^\d{4}-\d{2}-\d{2}$/.test(value)) return false;
+  return !Number.isNaN(dayNumber(value)) && addDays(value, 0) === value;
+}
+
 /** 0 is Sunday. */
 export const weekdayOf = (day: DayKey): number => dayToDate(day).getUTCDay();
 

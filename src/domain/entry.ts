@@ -1,5 +1,6 @@
-import type { DayKey } from './days';
+import { MINUTE_MS, type DayKey } from './days';
 import type { Mood } from './mood';
+import { utcOffsetIn } from './zones';
 
 export const CONTEXT_STATUSES = ['pending', 'done', 'unavailable', 'removed'] as const;
 
@@ -47,4 +48,14 @@ export interface Entry extends Context {
   thumbPath: string | null;
   mood: Mood | null;
   note: string;
+}
+
+/** The minute of the day on the clock where an entry was made. A backfilled entry has none. */
+export function minuteOfEntry(entry: Entry, phoneZone: string): number | null {
+  if (entry.backfilled) return null;
+  const instant = Date.parse(entry.createdAt);
+  const wallClock = new Date(
+    instant + (entry.utcOffsetMin ?? utcOffsetIn(phoneZone, instant)) * MINUTE_MS,
+  );
+  return wallClock.getUTCHours() * 60 + wallClock.getUTCMinutes();
 }

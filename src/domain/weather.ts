@@ -33,10 +33,11 @@ const SKY_BY_WORD: readonly [RegExp, Sky][] = [
   [/^clearsky/, 'clear'],
 ];
 
-export const skyOf = (weatherCode: string): Sky =>
-  SKY_BY_WORD.find(([word]) => word.test(weatherCode))?.[1] ?? 'unknown';
+export const skyOf = (weatherCode: string | null): Sky =>
+  SKY_BY_WORD.find(([word]) => word.test(weatherCode ?? ''))?.[1] ?? 'unknown';
 
-export const isNight = (weatherCode: string): boolean => weatherCode.endsWith('_night');
+export const isNight = (weatherCode: string | null): boolean =>
+  weatherCode?.endsWith('_night') ?? false;
 
 /** The skies that can be chosen by hand. */
 export const COMMON_WEATHER_CODES = [

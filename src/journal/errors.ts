@@ -6,7 +6,6 @@ export type Problem =
   | 'photoUnreadable'
   | 'dayFull'
   | 'futureDay'
-  | 'draftExists'
   | 'moodMissing'
   | 'noteTooLong'
   | 'entryGone';

@@ -9,7 +9,7 @@ import { CAPTURE_FOLDER } from '../storage/paths';
 import { readNewDraft } from './drafts';
 import { receivePicture, type CaptureTarget } from './receive-picture';
 
-export type CaptureResult = { draftId: string } | 'cancelled' | 'denied';
+export type CaptureResult = { draftId: string } | 'cancelled' | 'denied' | 'draftExists';
 
 /** Refuses before the camera opens, so that nobody takes a photo that cannot be kept. */
 export async function checkRoomFor(journal: Journal, { dayKey, draftId }: CaptureTarget) {
@@ -31,7 +31,7 @@ export function capturePhoto(
   const { db, device } = journal;
   return journal.once('capture', async () => {
     await checkRoomFor(journal, target);
-    if (!target.draftId && (await readNewDraft(journal))) throw new JournalError('draftExists');
+    if (!target.draftId && (await readNewDraft(journal))) return 'draftExists';
 
     const picturePath: Path = `${CAPTURE_FOLDER}/${device.system.newId()}.jpg`;
     const { dayKey = null, draftId = null } = target;

@@ -11,10 +11,13 @@ import { toDraft, type Draft, type Writing } from './draft';
 export const readDraftRow = ({ db }: Journal, id: string) =>
   db.selectFrom('drafts').selectAll().where('id', '=', id).executeTakeFirst();
 
-export async function readDraft(journal: Journal, id: string): Promise<Draft | null> {
-  const row = await readDraftRow(journal, id);
-  if (!row) return null;
-  return toDraft(row, row.kind === 'edit' ? await readEntry(journal, id) : null);
+/** Waits its turn among the writes, so that it never misses an autosave that is on its way. */
+export function readDraft(journal: Journal, id: string): Promise<Draft | null> {
+  return journal.write([], async () => {
+    const row = await readDraftRow(journal, id);
+    if (!row) return null;
+    return toDraft(row, row.kind === 'edit' ? await readEntry(journal, id) : null);
+  });
 }
 
 /** The one unfinished new entry. */

@@ -14,6 +14,10 @@ export async function readEntry({ db }: Journal, id: string): Promise<Entry | nu
   return row ? toEntry(row) : null;
 }
 
+export async function isEmpty({ db }: Journal): Promise<boolean> {
+  return !(await db.selectFrom('entries').select('id').limit(1).executeTakeFirst());
+}
+
 /** A day's entries, earliest first. */
 export async function readDay({ db }: Journal, day: DayKey): Promise<Entry[]> {
   const rows = await selectEntries(db).where('dayKey', '=', day).orderBy('sequence').execute();

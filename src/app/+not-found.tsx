@@ -1,0 +1,1 @@
+export { BackToTimeline as default } from '@/features/common/back-to-timeline';

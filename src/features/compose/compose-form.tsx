@@ -1,0 +1,110 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, type ScrollView } from 'react-native';
+
+import { goBack, openTimeline } from '@/features/common/navigation';
+import type { Draft } from '@/journal/drafts/draft';
+import { discardDraft } from '@/journal/drafts/drafts';
+import { saveDraft, writingProblem } from '@/journal/drafts/save';
+import { describeError, useAction } from '@/state/action';
+import { useDevice } from '@/state/device';
+import { Button } from '@/ui/button';
+import { TopBar } from '@/ui/headers';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { TrashButton } from '@/ui/trash-button';
+
+import { ContextChip } from './context-chip';
+import { DayControl } from './day-control';
+import { DraftPhoto } from './draft-photo';
+import { LeaveGuard } from './leave-guard';
+import { MoodRow } from './mood-row';
+import { NoteField } from './note-field';
+import { useWriting } from './use-writing';
+
+export function ComposeForm({ draft }: { draft: Draft }) {
+  const { t } = useTranslation();
+  const { feedback } = useDevice();
+  const writing = useWriting(draft);
+  const [problem, setProblem] = useState<ReturnType<typeof writingProblem>>(null);
+  const finished = useRef(false);
+
+  const scroll = useRef<ScrollView>(null);
+  useEffect(() => {
+    const listener = Keyboard.addListener('keyboardDidShow', () => scroll.current?.scrollToEnd());
+    return () => listener.remove();
+  }, []);
+
+  const discard = useAction(discardDraft, () => {
+    finished.current = true;
+    goBack();
+  });
+  const save = useAction(
+    (journal) => saveDraft(journal, draft.id, writing.read()),
+    () => {
+      if (finished.current) return;
+      finished.current = true;
+      feedback.haptic('success');
+      feedback.toast(t('compose.saved'), 'done');
+      if (draft.kind === 'new') openTimeline(draft.dayKey);
+      else goBack();
+    },
+  );
+
+  function trySave() {
+    const found = writingProblem(draft, writing.read());
+    setProblem(found);
+    if (found === 'moodMissing') Keyboard.dismiss();
+    if (!found) save.mutate();
+  }
+
+  const change: typeof writing.change = (changes) => {
+    writing.change(changes);
+    if (problem) setProblem(writingProblem(draft, writing.read()));
+  };
+
+  const error = save.error ?? writing.autosaveError;
+  const notice = problem ? t(`errors.${problem}`) : error ? describeError(t, error) : null;
+  return (
+    <Screen
+      scrollRef={scroll}
+      header={
+        <TopBar leave="close" onLeave={goBack} center={<DayControl draft={draft} />}>
+          {draft.kind === 'new' && (
+            <TrashButton
+              label={t('compose.discardDraft')}
+              title={t('compose.discardTitle')}
+              message={t('compose.discardMessage')}
+              confirmLabel={t('common.discard')}
+              onConfirm={() => discard.mutate(draft.id)}
+            />
+          )}
+        </TopBar>
+      }
+      footer={
+        <>
+          {notice ? (
+            <Notice variant="caption" centered>
+              {notice}
+            </Notice>
+          ) : null}
+          <Button label={t('compose.save')} busy={save.isPending} onPress={trySave} />
+        </>
+      }
+    >
+      <DraftPhoto draftId={draft.id} photo={draft.photo} />
+      <MoodRow
+        initial={draft.mood}
+        highlighted={problem === 'moodMissing'}
+        onChange={(mood) => change({ mood })}
+      />
+      <NoteField
+        initial={draft.note}
+        limit={draft.noteLimit}
+        onChange={(note) => change({ note })}
+      />
+      <ContextChip draftId={draft.id} isNew={draft.kind === 'new'} context={draft.context} />
+      <LeaveGuard atRisk={Boolean(writing.autosaveError)} isFinished={() => finished.current} />
+    </Screen>
+  );
+}

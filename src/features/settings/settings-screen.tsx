@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+
+import { TitleBar } from '@/ui/headers';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+
+import { ContextSettings } from './context-settings';
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen aboveTabBar header={<TitleBar title={t('common.tabs.settings')} />}>
+      <ContextSettings />
+      <Text variant="caption" color="muted" centered>
+        {t('settings.promise')}
+      </Text>
+      <Text variant="caption" color="muted" centered>
+        {t('settings.credit')}
+      </Text>
+    </Screen>
+  );
+}

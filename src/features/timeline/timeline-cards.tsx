@@ -1,0 +1,10 @@
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@/ui/theme';
+
+/** What stands above the newest entry. Each card decides for itself whether it has anything to say. */
+export function TimelineCards() {
+  return <View style={styles.cards}></View>;
+}
+
+const styles = StyleSheet.create({ cards: { paddingHorizontal: space.page, gap: space.sm } });

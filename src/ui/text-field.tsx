@@ -1,0 +1,48 @@
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { Notice } from './notice';
+import { Text } from './text';
+import { radius, space, themedStyles, useColors } from './theme';
+
+/** A bare input in the theme's colours. */
+export function Input({ label, style, ...props }: TextInputProps & { label: string }) {
+  const colors = useColors();
+  return (
+    <TextInput
+      autoComplete="off"
+      {...props}
+      aria-label={label}
+      placeholderTextColor={colors.muted}
+      cursorColor={colors.accent}
+      style={[useStyles().input, style]}
+    />
+  );
+}
+
+/** An input with its label above it and its error below. */
+export function TextField({ error, ...props }: TextInputProps & { label: string; error?: string }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.field}>
+      <Text variant="caption" color="muted" aria-hidden>
+        {props.label}
+      </Text>
+      <Input {...props} style={[styles.box, Boolean(error) && styles.invalid]} />
+      {error ? <Notice variant="caption">{error}</Notice> : null}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  input: { fontSize: 17, color: colors.text, outlineColor: colors.accent },
+  field: { gap: space.xs },
+  box: {
+    minHeight: 50,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.sm,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  invalid: { borderColor: colors.danger },
+}));
