@@ -6,6 +6,7 @@ import { tapNotification } from './device/notifications';
 import { startServiceWorker } from './device/service-worker';
 import { observed, standIns } from './device/state';
 import { followPageVisibility, jumpClock, setAppState } from './device/time';
+import { prepareJournal } from './prepare-journal';
 import { LAUNCH_KEY, type LaunchRequest, type Phone } from './protocol';
 
 export function relaunch(request: LaunchRequest) {
@@ -40,11 +41,19 @@ export async function launch(say: (notice: string) => void): Promise<Phone> {
   say('');
   await Promise.all([startServiceWorker(), emptyOutbox().then(waitForPool)]);
 
+  const showProgress = (fraction: number) =>
+    say(`Drawing a sample journal… ${Math.round(fraction * 100)}%`);
+  const seeded =
+    request.seed || request.settings
+      ? await prepareJournal(createBrowserDevice(), request, showProgress)
+      : [];
+
   standIns.set(request.standIns ?? {});
   if (request.fromNotification) tapNotification();
 
   return {
     device: createBrowserDevice(),
+    seeded,
     set: standIns.set,
     observed: observed.get,
     setAppState,

@@ -3,6 +3,9 @@ import type { AuthResult } from '@/device/authenticator';
 import type { Device } from '@/device/device';
 import type { LocalNotification } from '@/device/notifications';
 import type { AppState } from '@/device/system';
+import type { Entry } from '@/domain/entry';
+import type { Settings } from '@/domain/settings';
+import type { Sample } from '../sample-journal/load';
 
 /** A call that meets `hangs` waits until the setting changes, then follows the new one. */
 export interface StandIns {
@@ -41,8 +44,12 @@ export interface Observed {
   coveredInSwitcher: boolean;
 }
 
-/** Applies to the next launch only. */
+/** What to set up at the next launch, before the app starts. */
 export interface LaunchRequest {
+  seed?: Sample;
+  /** The app's own. */
+  settings?: Partial<Settings>;
+  /** Applied last, so that a fault meets the app and not the seeding. */
   standIns?: Partial<StandIns>;
   /** The app starts because a notification was tapped. */
   fromNotification?: boolean;
@@ -59,6 +66,8 @@ export interface ClockJump {
 
 export interface Phone {
   device: Device;
+  /** The entries that this launch's `seed` added. */
+  seeded: Entry[];
   set(patch: Partial<StandIns>): void;
   observed(): Observed;
   setAppState(state: AppState): void;

@@ -2,8 +2,15 @@ import { delay } from 'es-toolkit';
 import { useSyncExternalStore } from 'react';
 import { AppRegistry } from 'react-native';
 import { observed } from '../device/state';
+import { relaunch } from '../launch';
 import { StandInChoices } from './choices';
 import './panel.css';
+
+const SAMPLES = {
+  'A week': { days: 7 },
+  'A year': { days: 366, gaps: 0.08 },
+  'Ten years': { days: 3653, gaps: 0.08 },
+};
 
 async function leaveForTwoMinutes() {
   const { setAppState, jumpClock } = window.phone;
@@ -44,6 +51,15 @@ function Panel() {
       <StandInChoices />
       <div className="row">
         <button onClick={leaveForTwoMinutes}>Background for two minutes</button>
+      </div>
+      <h3 id="panel-samples">Load a sample journal</h3>
+      <p>Fills the days that have no entry.</p>
+      <div className="row" role="group" aria-labelledby="panel-samples">
+        {Object.entries(SAMPLES).map(([label, seed]) => (
+          <button key={label} onClick={() => relaunch({ seed })}>
+            {label}
+          </button>
+        ))}
       </div>
       <h3>Scheduled notifications</h3>
       <Scheduled />

@@ -1,12 +1,14 @@
 import type { Locator, Page } from '@playwright/test';
 import type { Path } from '@/device/files';
 import type { AppState } from '@/device/system';
+import type { Entry } from '@/domain/entry';
 import {
   LAUNCH_KEY,
   type ClockJump,
   type LaunchRequest,
   type StandIns,
 } from '../../../dev/browser/protocol';
+import type { Sample } from '../../../dev/sample-journal/load';
 import { drawPhoto } from '../../support/photos';
 
 /** A control to tap, or any steps, that open a system sheet. */
@@ -56,6 +58,12 @@ export class AppDriver {
     );
     await this.page.goto(path);
     await this.launched();
+  }
+
+  /** Adds entries and launches the app, as `open` does. Gives the added entries in full. */
+  async seed(seed: Sample, options: OpenOptions = {}): Promise<Entry[]> {
+    await this.open({ ...options, seed });
+    return JSON.parse(await this.page.evaluate(() => JSON.stringify(window.phone.seeded)));
   }
 
   /** Kills the app, with no warning to it, and starts it at the same address. */
