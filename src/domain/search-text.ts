@@ -1,3 +1,5 @@
+import { graphemeSegments } from 'unicode-segmenter/grapheme';
+
 /**
  * Marks that people leave out when they search: accents, Hebrew points, Arabic vowels and
  * stretching, and emoji variation. Japanese voicing and Indic vowel signs change the word, and stay.
@@ -33,3 +35,28 @@ export const foldForSearch = (text: string): string =>
 
 export const searchTextOf = (entry: { note: string; placeName: string | null }): string =>
   foldForSearch(`${entry.note}\n${entry.placeName ?? ''}`);
+
+/** An entry matches when it holds all of these. No character or word has a special meaning. */
+export const searchTerms = (query: string): string[] => [
+  ...new Set(foldForSearch(query).match(/\S+/g)),
+];
+
+const CHARACTERS_BEFORE_MATCH = 10;
+
+/** The first line of a note that holds a term, cut so that a narrow row still shows the match. */
+export function excerpt(note: string, terms: readonly string[]): string | undefined {
+  for (const line of note.split('\n').map((each) => each.trim())) {
+    const folded = foldForSearch(line);
+    const matchAt = terms.map((term) => folded.indexOf(term)).find((index) => index >= 0);
+    if (matchAt === undefined) continue;
+    if (matchAt <= 2 * CHARACTERS_BEFORE_MATCH) return line;
+
+    let foldedLength = 0;
+    for (const { segment, index } of graphemeSegments(line)) {
+      if (foldedLength >= matchAt - CHARACTERS_BEFORE_MATCH)
+        return `…${line.slice(index).replace(/^\S{0,8}\s/, '')}`;
+      foldedLength += foldForSearch(segment).length;
+    }
+  }
+  return undefined;
+}

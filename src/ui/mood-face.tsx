@@ -3,7 +3,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import type { Mood } from '@/domain/mood';
 
-import { MOOD_COLORS, MOOD_INK } from './theme';
+import { MOOD_COLORS, MOOD_INK, radius, useColors } from './theme';
 
 const EYES =
   'M16 19a1.2 1.2 0 1 0 2.4 0a1.2 1.2 0 1 0-2.4 0M29.6 19a1.2 1.2 0 1 0 2.4 0a1.2 1.2 0 1 0-2.4 0';
@@ -39,6 +39,23 @@ export function MoodFace({ mood, size }: { mood: Mood; size: number }) {
           strokeLinejoin="round"
         />
       </Svg>
+    </View>
+  );
+}
+
+/** A face that can be chosen, with room for the ring that then marks it. */
+export function RingedMoodFace({ chosen, ...face }: { mood: Mood; size: number; chosen: boolean }) {
+  const { text } = useColors();
+  return (
+    <View
+      style={{
+        padding: 3,
+        borderRadius: radius.pill,
+        borderWidth: 2,
+        borderColor: chosen ? text : 'transparent',
+      }}
+    >
+      <MoodFace {...face} />
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { MOODS, type Mood } from '@/domain/mood';
 import { useFormat } from '@/i18n/locale';
 import { useDevice } from '@/state/device';
-import { MoodFace } from '@/ui/mood-face';
+import { RingedMoodFace } from '@/ui/mood-face';
 import { Text } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
@@ -48,9 +48,7 @@ export function MoodRow({ initial, highlighted, onChange }: Props) {
             onPress={() => choose(mood)}
             style={styles.mood}
           >
-            <View style={[styles.ring, mood === chosen && styles.chosenRing]}>
-              <MoodFace mood={mood} size={48} />
-            </View>
+            <RingedMoodFace mood={mood} size={48} chosen={mood === chosen} />
             <Text
               variant="caption"
               color={mood === chosen ? 'text' : 'muted'}
@@ -78,6 +76,4 @@ const useStyles = themedStyles((colors) => ({
   },
   highlighted: { borderColor: colors.accent, backgroundColor: colors.accentSoft },
   mood: { flexGrow: 1, alignItems: 'center', gap: 2 },
-  ring: { padding: 3, borderRadius: radius.pill, borderWidth: 2, borderColor: 'transparent' },
-  chosenRing: { borderColor: colors.text },
 }));

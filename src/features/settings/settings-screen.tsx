@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { MemoriesSetting } from '@/features/memories/memories-setting';
 import { TitleBar } from '@/ui/headers';
+import { Section } from '@/ui/rows';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 
@@ -10,6 +12,9 @@ export function SettingsScreen() {
   const { t } = useTranslation();
   return (
     <Screen aboveTabBar header={<TitleBar title={t('common.tabs.settings')} />}>
+      <Section title={t('settings.everyDay')}>
+        <MemoriesSetting />
+      </Section>
       <ContextSettings />
       <Text variant="caption" color="muted" centered>
         {t('settings.promise')}

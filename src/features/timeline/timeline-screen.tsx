@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams, useScrollToTop } from 'expo-router';
+import Search from 'lucide-react-native/icons/search';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +7,7 @@ import { monthOf, type DayKey, type MonthKey } from '@/domain/days';
 import { useFormat } from '@/i18n/locale';
 import { useIsEmpty, useMonths } from '@/state/queries';
 import { useToday } from '@/state/today';
+import { IconButton } from '@/ui/button';
 import { TitleBar } from '@/ui/headers';
 import { MonthPicker } from '@/ui/month-picker';
 import { Screen } from '@/ui/screen';
@@ -53,6 +55,11 @@ export function TimelineScreen() {
           title={format.month(month, 'withYear')}
           choice={{ label: t('common.chooseMonth'), onPress: () => setChoosingMonth(true) }}
         >
+          <IconButton
+            label={t('search.title')}
+            icon={Search}
+            onPress={() => router.navigate('/search')}
+          />
           <StreakBadge />
         </TitleBar>
       }

@@ -4,7 +4,9 @@ import compose from './compose.json';
 import context from './context.json';
 import entry from './entry.json';
 import errors from './errors.json';
+import memories from './memories.json';
 import recovery from './recovery.json';
+import search from './search.json';
 import settings from './settings.json';
 import timeline from './timeline.json';
 
@@ -15,7 +17,9 @@ export const en = {
   context,
   entry,
   errors,
+  memories,
   recovery,
+  search,
   settings,
   timeline,
 };

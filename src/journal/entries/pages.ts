@@ -52,20 +52,26 @@ function complement({ side, than: { dayKey, sequence } }: Cursor): Cursor {
     : { side: 'older', than: { dayKey, sequence: sequence + 1 } };
 }
 
+/** One page of a `selectBeside` query, and the cursor for the next if there is one. */
+export async function readOnward(query: ReturnType<typeof selectBeside>, { side }: Cursor) {
+  const rows = await query.limit(PAGE_SIZE + 1).execute();
+  const entries = rows.slice(0, PAGE_SIZE).map(toEntry);
+  const last = rows.length > PAGE_SIZE ? entries.at(-1) : undefined;
+  const next: Cursor | null = last
+    ? { side, than: { dayKey: last.dayKey, sequence: last.sequence } }
+    : null;
+  return { entries, next };
+}
+
 /** Costs the same wherever in the journal the cursor stands, and however long the journal is. */
 export async function readPage(journal: Journal, cursor: Cursor): Promise<Page> {
   const back = complement(cursor);
-  const [rows, rowBehind] = await Promise.all([
-    selectBeside(journal, cursor)
-      .limit(PAGE_SIZE + 1)
-      .execute(),
+  const [{ entries, next }, rowBehind] = await Promise.all([
+    readOnward(selectBeside(journal, cursor), cursor),
     selectBeside(journal, back).limit(1).executeTakeFirst(),
   ]);
-  const entries = rows.slice(0, PAGE_SIZE).map(toEntry);
-  const last = rows.length > PAGE_SIZE ? entries.at(-1) : undefined;
-  const ahead = last ? { ...cursor, than: { dayKey: last.dayKey, sequence: last.sequence } } : null;
   const behind = rowBehind ? back : null;
   return cursor.side === 'older'
-    ? { entries, older: ahead, newer: behind }
-    : { entries: entries.reverse(), older: behind, newer: ahead };
+    ? { entries, older: next, newer: behind }
+    : { entries: entries.reverse(), older: behind, newer: next };
 }
