@@ -43,6 +43,8 @@ const WEEKDAY_STYLES = {
   long: { weekday: 'long' },
 } satisfies Styles;
 
+const BYTES_IN = { kB: 1e3, MB: 1e6, GB: 1e9 };
+
 const A_SUNDAY = '2023-01-01';
 
 /** Puts the journal's values into words, in the app's language and the phone's conventions. */
@@ -96,12 +98,21 @@ export function createFormat(locale: string, region: Region, t: TFunction) {
         ? t('common.namedDay', { name, date: day(key, 'plain') })
         : distantDay(key, today);
     },
+    dayRange: (first: DayKey, last: DayKey) =>
+      first === last
+        ? day(first, 'withYear')
+        : t('common.dayRange', { first: day(first, 'withYear'), last: day(last, 'withYear') }),
     month: (key: MonthKey, style: keyof typeof MONTH_STYLES) =>
       formatter(MONTH_STYLES[style]).format(dayToDate(firstDayOf(key))),
     weekday: (weekday: number, style: keyof typeof WEEKDAY_STYLES) =>
       formatter(WEEKDAY_STYLES[style]).format(dayToDate(addDays(A_SUNDAY, weekday))),
     time: (minuteOfDay: number) => formatter(timeStyle).format(minuteOfDay * MINUTE_MS),
     number: (value: number, decimals = 0) => numberFormatter(decimals).format(value),
+    bytes(bytes: number) {
+      const unit = bytes >= BYTES_IN.GB ? 'GB' : bytes >= BYTES_IN.MB ? 'MB' : 'kB';
+      const size = bytes / BYTES_IN[unit];
+      return t(`common.size.${unit}`, { size: numberFormatter(size < 10 ? 1 : 0).format(size) });
+    },
 
     mood: (mood: Mood) => t(`common.mood.${MOOD_NAMES[mood]}`),
     sky,

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { BackupSettings } from '@/features/backup/backup-settings';
 import { MemoriesSetting } from '@/features/memories/memories-setting';
 import { TitleBar } from '@/ui/headers';
 import { Section } from '@/ui/rows';
@@ -12,6 +13,7 @@ export function SettingsScreen() {
   const { t } = useTranslation();
   return (
     <Screen aboveTabBar header={<TitleBar title={t('common.tabs.settings')} />}>
+      <BackupSettings />
       <Section title={t('settings.everyDay')}>
         <MemoriesSetting />
       </Section>

@@ -1,3 +1,4 @@
+import backup from './backup.json';
 import capture from './capture.json';
 import common from './common.json';
 import compose from './compose.json';
@@ -11,6 +12,7 @@ import settings from './settings.json';
 import timeline from './timeline.json';
 
 export const en = {
+  backup,
   capture,
   common,
   compose,

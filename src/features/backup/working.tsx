@@ -1,0 +1,71 @@
+import { noop } from 'es-toolkit/function/noop';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useDevice } from '@/state/device';
+import { Button } from '@/ui/button';
+import type { Glyph } from '@/ui/icon';
+import { Text } from '@/ui/text';
+import { radius, space, themedStyles } from '@/ui/theme';
+
+import { FlowScreen } from './flow-screen';
+
+interface Props {
+  icon: Glyph;
+  title: string;
+  percent: number;
+  onCancel: () => void;
+}
+
+/** Shows long work, and keeps the screen awake for as long as it does. */
+export function Working({ icon, title, percent, onCancel }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { display } = useDevice();
+  const [stopping, setStopping] = useState(false);
+  useEffect(() => {
+    display.keepAwake(true).catch(noop);
+    return () => void display.keepAwake(false).catch(noop);
+  }, [display]);
+
+  function stop() {
+    setStopping(true);
+    onCancel();
+  }
+
+  return (
+    <FlowScreen
+      icon={icon}
+      title={title}
+      message={t('backup.keepOpen')}
+      footer={<Button kind="secondary" label={t('common.cancel')} busy={stopping} onPress={stop} />}
+    >
+      <View
+        accessible
+        role="progressbar"
+        aria-label={title}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        style={styles.track}
+      >
+        <View style={[styles.done, { width: `${percent}%` }]} />
+      </View>
+      <Text aria-hidden variant="caption" color="muted" centered>
+        {t('backup.percent', { percent })}
+      </Text>
+    </FlowScreen>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  track: {
+    height: 8,
+    marginTop: space.md,
+    borderRadius: radius.pill,
+    overflow: 'hidden',
+    backgroundColor: colors.line,
+  },
+  done: { flex: 1, borderRadius: radius.pill, backgroundColor: colors.accent },
+}));

@@ -1,0 +1,80 @@
+import type { Device } from '@/device/device';
+import type { Path } from '@/device/files';
+
+import { readBackup } from '../backup/read-backup';
+import { blameFullStorage } from '../errors';
+import type { Journal } from '../journal';
+import { removeQuietly } from '../media/photos';
+import { newWorkFolder } from '../storage/paths';
+import { openArchive, startsAsZip, type Archive } from './archive';
+import { entrySchema, parseEntries } from './entry-rules';
+import { stopIfCancelled } from './job';
+import { LIMITS } from './limits';
+import type { ImportContent, ImportJob, ImportRequest, PreparedImport } from './prepared';
+import { ImportRefusal } from './refusal';
+
+/** Gives null for a file that is not of its kind. The first to know a file reads it. */
+type Reader<Input> = (job: ImportJob, input: Input) => Promise<ImportContent | null>;
+
+const ZIP_READERS: Reader<Archive>[] = [readBackup];
+const PLAIN_FILE_READERS: Reader<Path>[] = [];
+
+async function readWith<Input>(readers: Reader<Input>[], job: ImportJob, input: Input) {
+  for (const read of readers) {
+    const content = await read(job, input);
+    if (content) return content;
+  }
+  return null;
+}
+
+/** Goes by content alone, as names and types do not survive mail and cloud drives. */
+async function recognise(job: ImportJob, file: Path, wrappings = 0): Promise<ImportContent> {
+  const { device } = job.journal;
+  const content = (await startsAsZip(device.files, file))
+    ? await readZip(job, await openArchive(job, file), wrappings)
+    : await readWith(PLAIN_FILE_READERS, job, file);
+  if (!content) throw new ImportRefusal('notZip');
+  await removeQuietly(device, [file]);
+  return content;
+}
+
+async function readZip(job: ImportJob, archive: Archive, wrappings: number) {
+  const content = await readWith(ZIP_READERS, job, archive);
+  if (content) return content;
+
+  const [inner, another] = archive.members.filter(({ path }) => /\.zip$/i.test(path));
+  if (!inner) throw new ImportRefusal('noManifest');
+  if (another) throw new ImportRefusal('severalBackups');
+  if (wrappings === LIMITS.wrappings) throw new ImportRefusal('nestedTooDeep');
+  return recognise(job, await archive.unpackOne(inner), wrappings + 1);
+}
+
+/** Lets the user pick a file, then reads and checks all of it. Null if none was picked. */
+export async function prepareImport(
+  journal: Journal,
+  request: ImportRequest,
+): Promise<PreparedImport | null> {
+  const { device } = journal;
+  const folder = newWorkFolder(device);
+  const file: Path = `${folder}/picked`;
+  try {
+    if (!(await device.documents.pick(file))) return null;
+    stopIfCancelled(request);
+    request.onProgress?.(0);
+    const content = await recognise({ ...request, journal, folder }, file);
+    if (content.entries.length === 0 && !content.damage) throw new ImportRefusal('noEntries');
+    if (content.source !== 'backup') parseEntries(entrySchema, content.entries);
+    stopIfCancelled(request);
+    return { ...content, folder };
+  } catch (error) {
+    // Blamed first, because removing the files makes room again.
+    const failure =
+      error instanceof ImportRefusal
+        ? Promise.reject(error)
+        : blameFullStorage(device.files, error);
+    return failure.finally(() => discardImport(device, { folder }));
+  }
+}
+
+export const discardImport = (device: Device, { folder }: Pick<PreparedImport, 'folder'>) =>
+  removeQuietly(device, [folder]);

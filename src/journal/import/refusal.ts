@@ -1,0 +1,36 @@
+export type RefusalCause =
+  | 'notZip'
+  | 'damaged'
+  | 'noManifest'
+  | 'severalBackups'
+  | 'repeatedFile'
+  | 'notUtf8'
+  | 'manifestUnreadable'
+  | 'foreignManifest'
+  | 'newerFormat'
+  | 'noEntries'
+  | 'wrongCount'
+  | 'repeatedId'
+  | 'badDate'
+  | 'badMood'
+  | 'badPhotoPath'
+  | 'badField'
+  | 'missingField'
+  | 'tooManyEntries'
+  | 'tooManyFiles'
+  | 'fileTooLarge'
+  | 'nestedTooDeep';
+
+/** A file that cannot be imported. Nothing has changed. */
+export class ImportRefusal extends Error {
+  override name = 'ImportRefusal';
+  readonly reason: RefusalCause;
+  /** Fills the placeholders of the cause's sentence. */
+  readonly details: Record<string, string | number>;
+
+  constructor(reason: RefusalCause, details: ImportRefusal['details'] = {}) {
+    super(reason);
+    this.reason = reason;
+    this.details = details;
+  }
+}
