@@ -4,12 +4,13 @@ import { noop } from 'es-toolkit';
 import { registerRootComponent } from 'expo';
 import { useSyncExternalStore } from 'react';
 import type { Device } from '@/device/device';
-import { loadGazetteer } from '@/journal/places/gazetteer';
 import { App } from '@/root';
 import { createStore } from './device/state';
 import { fitWindowToFrame } from './frame';
 import { launch } from './launch';
 import { mountPanel } from './panel/panel';
+
+const ABOVE_TAB_BAR = { bottom: 92 };
 
 const page = createStore<{ notice: string; device?: Device }>({ notice: '' });
 
@@ -25,7 +26,13 @@ function BrowserApp() {
   return (
     <>
       <App device={device} />
-      <Toaster className="toaster" position="top-center" theme="system" />
+      <Toaster
+        className="toaster"
+        position="bottom-center"
+        offset={ABOVE_TAB_BAR}
+        mobileOffset={ABOVE_TAB_BAR}
+        theme="system"
+      />
     </>
   );
 }
@@ -38,8 +45,8 @@ launch((notice) => page.set({ notice })).then(
     window.phone = phone;
     page.set({ device: phone.device });
     mountPanel();
-    // A phone has the town list installed, so have it here before the browser goes offline.
-    requestIdleCallback(() => void loadGazetteer().catch(noop), { timeout: 1000 });
+    // The page also idles while the database opens, which is too early.
+    setTimeout(() => requestIdleCallback(() => void phone.install().catch(noop)), 2000);
   },
   (error: Error) => {
     page.set({ notice: `The app could not start. ${error.message}` });

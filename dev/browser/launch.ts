@@ -1,3 +1,4 @@
+import { loadGazetteer } from '@/journal/places/gazetteer';
 import { leavePhoto } from './device/camera';
 import { waitForPool } from './device/database';
 import { createBrowserDevice } from './device/device';
@@ -51,8 +52,9 @@ export async function launch(say: (notice: string) => void): Promise<Phone> {
   standIns.set(request.standIns ?? {});
   if (request.fromNotification) tapNotification();
 
+  const device = createBrowserDevice();
   return {
-    device: createBrowserDevice(),
+    device,
     seeded,
     set: standIns.set,
     observed: observed.get,
@@ -60,5 +62,7 @@ export async function launch(say: (notice: string) => void): Promise<Phone> {
     jumpClock,
     tapNotification,
     leavePhoto,
+    install: async () => void (await loadGazetteer()),
+    runContracts: async () => (await import('../contracts/checks')).runChecks(device),
   };
 }

@@ -5,6 +5,7 @@ import type { LocalNotification } from '@/device/notifications';
 import type { AppState } from '@/device/system';
 import type { Entry } from '@/domain/entry';
 import type { Settings } from '@/domain/settings';
+import type { CheckResult } from '../contracts/checks';
 import type { Sample } from '../sample-journal/load';
 
 /** A call that meets `hangs` waits until the setting changes, then follows the new one. */
@@ -75,6 +76,9 @@ export interface Phone {
   tapNotification(): void;
   /** Leaves a picture for `camera.recover`. */
   leavePhoto(bytes: Uint8Array): Promise<void>;
+  /** Fetches what a phone would have installed with the app, so that all of it works offline. */
+  install(): Promise<void>;
+  runContracts(): Promise<CheckResult[]>;
 }
 
 declare global {

@@ -36,7 +36,7 @@ export const SUBJECTS: Record<SceneName, Subject> = {
     notes: [
       'Took the long way home',
       'Up early for the light',
-      'Cycled to the top without stopping',
+      'Cycled all the way up',
       'Not a soul on the ridge path',
     ],
   },

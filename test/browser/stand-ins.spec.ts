@@ -21,6 +21,13 @@ const widthOnScreen = (page, path: string) =>
     return image.naturalWidth;
   }, path);
 
+test('the stand-ins pass the device contracts', async ({ app, page }) => {
+  await app.open({ now: null });
+  const results = await page.evaluate(() => window.phone.runContracts());
+  expect(results.length).toBeGreaterThan(0);
+  expect(results.filter(({ failure }) => failure)).toEqual([]);
+});
+
 test('a database outlasts reloads, moves with its folder and goes with it', async ({
   app,
   page,
@@ -60,8 +67,7 @@ test('stored photos load after a hard reload, and offline', async ({ app, page, 
     page.waitForEvent('load'),
     devTools.send('Page.reload', { ignoreCache: true }),
   ]);
-  await page.waitForFunction(() => Boolean(window.phone));
-  await page.waitForLoadState('networkidle');
+  await app.launched();
   await context.setOffline(true);
   await app.writeFile('data/test/c.jpg', await drawPhoto({ width: 200 }));
   expect(await widthOnScreen(page, 'data/test/c.jpg')).toBe(200);

@@ -37,6 +37,14 @@ body {
   text-align: center;
 }
 
+.toaster li {
+  --normal-bg: var(--text);
+  --normal-border: var(--text);
+  --normal-text: var(--background);
+  --border-radius: 16px;
+  --toast-icon-margin-end: 10px;
+}
+
 /* A toast must not catch a tap meant for the control beneath it. */
 .toaster,
 .toaster * {

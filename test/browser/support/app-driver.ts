@@ -25,6 +25,9 @@ interface OpenOptions extends LaunchRequest {
 
 const DEFAULT_NOW = '2026-06-03T12:00:00Z';
 
+/** A missing photo is its image view's business, and the browser asks for the icon even offline. */
+const MAY_FAIL_TO_LOAD = /\/stored\/|\/favicon\.ico$/;
+
 const fire = (trigger: Trigger) => (typeof trigger === 'function' ? trigger() : trigger.click());
 
 /** Plays the phone around the app. */
@@ -36,9 +39,9 @@ export class AppDriver {
   constructor(readonly page: Page) {
     page.on('pageerror', (error) => this.errors.push(error.stack || error.message));
     page.on('console', (message) => {
-      // On a phone, a missing photo is an event for its image view and nothing more.
-      const missingPhoto = message.location().url.includes('/stored/');
-      if (message.type() === 'error' && !missingPhoto) this.errors.push(message.text());
+      const { url } = message.location();
+      if (message.type() === 'error' && !MAY_FAIL_TO_LOAD.test(url))
+        this.errors.push(`${message.text()} (${url})`);
     });
     // With a listener, an unanswered chooser stays open, as a camera does.
     page.on('filechooser', () => {});
@@ -72,11 +75,13 @@ export class AppDriver {
     await this.launched();
   }
 
-  private async launched() {
+  /** Waits for the first screen, after a page load that the test caused itself. */
+  async launched() {
     const failure = this.page.locator('.notice', { hasText: 'could not start' });
     const content = this.page.locator('#root :is(button, [role=button], [role=heading])');
     await failure.or(content).first().waitFor({ state: 'attached', timeout: 0 });
     if (await failure.count()) throw new Error(await failure.innerText());
+    await this.page.evaluate(() => window.phone.install());
   }
 
   standIns(patch: Partial<StandIns>) {
