@@ -1,6 +1,6 @@
 import { loadGazetteer } from '@/journal/places/gazetteer';
 import { leavePhoto } from './device/camera';
-import { waitForPool } from './device/database';
+import { query, waitForPool } from './device/database';
 import { createBrowserDevice } from './device/device';
 import { emptyOutbox } from './device/documents';
 import { tapNotification } from './device/notifications';
@@ -62,6 +62,7 @@ export async function launch(say: (notice: string) => void): Promise<Phone> {
     jumpClock,
     tapNotification,
     leavePhoto,
+    query,
     install: async () => void (await loadGazetteer()),
     runContracts: async () => (await import('../contracts/checks')).runChecks(device),
   };

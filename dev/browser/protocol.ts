@@ -76,6 +76,7 @@ export interface Phone {
   tapNotification(): void;
   /** Leaves a picture for `camera.recover`. */
   leavePhoto(bytes: Uint8Array): Promise<void>;
+  query(sql: string): Promise<Record<string, unknown>[]>;
   /** Fetches what a phone would have installed with the app, so that all of it works offline. */
   install(): Promise<void>;
   runContracts(): Promise<CheckResult[]>;

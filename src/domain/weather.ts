@@ -46,7 +46,7 @@ export const COMMON_WEATHER_CODES = [
   'cloudy',
   'fog',
   'rain',
-  'rainandthunder',
   'sleet',
   'snow',
+  'rainandthunder',
 ] as const;

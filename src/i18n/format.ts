@@ -34,6 +34,7 @@ const DAY_STYLES = {
 const MONTH_STYLES = {
   narrow: { month: 'narrow' },
   short: { month: 'short' },
+  shortWithYear: { month: 'short', year: 'numeric' },
   withYear: { month: 'long', year: 'numeric' },
 } satisfies Styles;
 

@@ -32,7 +32,7 @@ export function EmptyState({ picture, title, message, children }: Props) {
   return (
     <View style={styles.state}>
       <View style={styles.picture}>{picture}</View>
-      <Text variant="heading" role="heading" centered>
+      <Text variant="heading" role="heading" centered style={styles.title}>
         {title}
       </Text>
       {message ? (
@@ -54,6 +54,7 @@ const useStyles = themedStyles((colors) => ({
     gap: space.md,
   },
   picture: { alignItems: 'center', marginBottom: space.sm },
+  title: { maxWidth: 280, alignSelf: 'center' },
   emblem: {
     width: 92,
     height: 92,

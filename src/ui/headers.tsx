@@ -1,43 +1,51 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from './button';
 import { Icon } from './icon';
+import { ShrinkToFit } from './shrink-to-fit';
 import { Text } from './text';
 import { space, TARGET } from './theme';
 import { Touchable } from './touchable';
 
 interface TitleBarProps {
   title: string;
-  /** Makes the title a button that opens a choice. */
-  choice?: { label: string; onPress: () => void };
+  /** Makes the title a button that opens a choice. `shortTitle` serves where room is tight. */
+  choice?: { label: string; shortTitle?: string; onPress: () => void };
   children?: ReactNode;
 }
 
-/** The large title of a tab, with its actions beside it, or below it when text is large. */
+/** The large title of a tab and its actions. Its height never changes, as a list may hang on it. */
 export function TitleBar({ title, choice, children }: TitleBarProps) {
+  const [cramped, setCramped] = useState(false);
   return (
     <View style={styles.titleBar}>
-      {choice ? (
-        <Touchable
-          aria-label={choice.label}
-          accessibilityHint={title}
-          onPress={choice.onPress}
-          style={styles.choice}
-        >
-          <Text variant="title">{title}</Text>
-          <Icon glyph={ChevronDown} size={20} />
-        </Touchable>
-      ) : (
-        <Text variant="title" role="heading">
-          {title}
-        </Text>
-      )}
-      <View style={styles.actions}>{children}</View>
+      <ShrinkToFit onCramped={() => setCramped(true)}>
+        {choice ? (
+          <View role="heading">
+            <Touchable
+              aria-label={choice.label}
+              accessibilityHint={title}
+              onPress={choice.onPress}
+              style={styles.choice}
+            >
+              <Text variant="title" maxFontSizeMultiplier={1.3}>
+                {(cramped && choice.shortTitle) || title}
+              </Text>
+              <Icon glyph={ChevronDown} size={20} />
+            </Touchable>
+          </View>
+        ) : (
+          <Text variant="title" role="heading" maxFontSizeMultiplier={1.3}>
+            {title}
+          </Text>
+        )}
+      </ShrinkToFit>
+      {children ? <View style={styles.actions}>{children}</View> : null}
     </View>
   );
 }
@@ -68,13 +76,12 @@ export function TopBar({ leave, onLeave, center, children }: TopBarProps) {
 const styles = StyleSheet.create({
   titleBar: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     paddingHorizontal: space.page,
     paddingTop: space.md,
     paddingBottom: space.sm,
   },
-  choice: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: TARGET, flexShrink: 1 },
+  choice: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: TARGET },
   topBar: {
     flexDirection: 'row',
     alignItems: 'center',

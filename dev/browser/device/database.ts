@@ -67,9 +67,14 @@ async function applyFaults(sql: string) {
   }
 }
 
+let lastOpened: DB | undefined;
+
+/** Lets a test read what the app has stored. The pool allows no second connection. */
+export const query = async (sql: string) => (await lastOpened?.execute(sql))?.rows ?? [];
+
 export const database: Database = {
   async open(path) {
-    const db = await openOrCreate(path);
+    const db = (lastOpened = await openOrCreate(path));
     return {
       async execute(sql, parameters = []) {
         await applyFaults(sql);

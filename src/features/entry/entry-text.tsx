@@ -24,7 +24,10 @@ export function EntryText({ entry }: { entry: Entry }) {
     minute !== null && format.time(minute),
     entry.mood && format.mood(entry.mood),
   ];
-  const place = format.place(entry);
+  // Only a photo of the moment could have had a location, so only there is its lack worth a word.
+  const lacksLocation =
+    entry.contextStatus === 'unavailable' && entry.photoPath && !entry.backfilled;
+  const place = format.place(entry) ?? (lacksLocation ? t('context.noLocation') : null);
   const weather =
     format.weather(entry, unit) ??
     (entry.contextStatus === 'pending' ? t('context.weatherPending') : null);

@@ -53,7 +53,11 @@ export function TimelineScreen() {
       header={
         <TitleBar
           title={format.month(month, 'withYear')}
-          choice={{ label: t('common.chooseMonth'), onPress: () => setChoosingMonth(true) }}
+          choice={{
+            label: t('common.chooseMonth'),
+            shortTitle: format.month(month, 'shortWithYear'),
+            onPress: () => setChoosingMonth(true),
+          }}
         >
           <IconButton
             label={t('search.title')}

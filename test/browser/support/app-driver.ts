@@ -113,6 +113,11 @@ export class AppDriver {
     return this.page.evaluate(() => window.phone.tapNotification());
   }
 
+  async storedDraftNotes() {
+    const drafts = await this.page.evaluate(() => window.phone.query('select note from drafts'));
+    return drafts.map(({ note }) => note);
+  }
+
   /** The names in a stored folder, sorted. */
   async files(folder: Path) {
     return (
