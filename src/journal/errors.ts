@@ -8,6 +8,8 @@ export type Problem =
   | 'futureDay'
   | 'moodMissing'
   | 'noteTooLong'
+  | 'exportIncomplete'
+  | 'tracesLeft'
   | 'entryGone';
 
 /** A failure that the user can understand and act on. */

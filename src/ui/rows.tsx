@@ -8,14 +8,16 @@ import { radius, space, themedStyles } from './theme';
 import { Toggle } from './toggle';
 import { Touchable } from './touchable';
 
-/** A titled card of rows. */
-export function Section({ title, children }: { title: string; children: ReactNode }) {
+/** A card of rows. */
+export function Section({ title, children }: { title?: string; children: ReactNode }) {
   const styles = useStyles();
   return (
     <View style={styles.section}>
-      <Text variant="subheading" color="muted" role="heading">
-        {title}
-      </Text>
+      {title ? (
+        <Text variant="subheading" color="muted" role="heading">
+          {title}
+        </Text>
+      ) : null}
       <View style={styles.card}>
         <View style={styles.withoutFirstLine}>{children}</View>
       </View>

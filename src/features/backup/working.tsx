@@ -1,15 +1,14 @@
-import { noop } from 'es-toolkit/function/noop';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useDevice } from '@/state/device';
 import { Button } from '@/ui/button';
 import type { Glyph } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
 
 import { FlowScreen } from './flow-screen';
+import { useKeepAwake } from './use-keep-awake';
 
 interface Props {
   icon: Glyph;
@@ -22,12 +21,8 @@ interface Props {
 export function Working({ icon, title, percent, onCancel }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { display } = useDevice();
   const [stopping, setStopping] = useState(false);
-  useEffect(() => {
-    display.keepAwake(true).catch(noop);
-    return () => void display.keepAwake(false).catch(noop);
-  }, [display]);
+  useKeepAwake(true);
 
   function stop() {
     setStopping(true);

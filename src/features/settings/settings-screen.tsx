@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { BackupSettings } from '@/features/backup/backup-settings';
+import { DeleteAllSetting } from '@/features/backup/delete-all-setting';
 import { MemoriesSetting } from '@/features/memories/memories-setting';
 import { TitleBar } from '@/ui/headers';
 import { Section } from '@/ui/rows';
@@ -18,6 +19,7 @@ export function SettingsScreen() {
         <MemoriesSetting />
       </Section>
       <ContextSettings />
+      <DeleteAllSetting />
       <Text variant="caption" color="muted" centered>
         {t('settings.promise')}
       </Text>

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { openCompose } from '@/features/common/navigation';
+import { finishDeletingAll } from '@/journal/backup/delete-all';
 import { settlePendingEntries } from '@/journal/context/look-up';
 import { recoverCapture } from '@/journal/drafts/capture';
 import { sweepAfterStart } from '@/journal/media/sweep';
@@ -22,6 +23,7 @@ export function Upkeep() {
   });
   useEffect(() => {
     sweepAfterStart(journal).catch(leaveForNextTime);
+    finishDeletingAll(journal).catch(leaveForNextTime);
   }, [journal]);
 
   return null;

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -24,6 +25,11 @@ export function EmptyTimeline() {
           label={t('timeline.firstPhoto')}
           onPress={() => startCapture({})}
           style={styles.start}
+        />
+        <Button
+          kind="quiet"
+          label={t('backup.import.title')}
+          onPress={() => router.navigate('/import')}
         />
       </EmptyState>
     </ScrollView>

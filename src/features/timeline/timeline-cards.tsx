@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { BackupReminder } from '@/features/backup/backup-reminder';
 import { MemoryCards } from '@/features/memories/memory-cards';
 import { space } from '@/ui/theme';
 
@@ -8,6 +9,7 @@ export function TimelineCards() {
   return (
     <View style={styles.cards}>
       <MemoryCards />
+      <BackupReminder />
     </View>
   );
 }
