@@ -57,3 +57,21 @@ test('a photo taken while the app was stopped outlasts the tidying at launch', a
   expect(await camera.recover('temp/photo')).toBe(true);
   expect(has('Caches/temp/photo')).toBe(true);
 });
+
+test('cancelling the picker does not reload the app', async () => {
+  const { camera, reloadAppAsync } = await load('android');
+
+  await camera.pick('gallery', 'temp/photo');
+
+  expect(reloadAppAsync).not.toHaveBeenCalled();
+});
+
+test('the app reloads when an earlier launch never settled and blocks the picker', async () => {
+  const { camera, picker, reloadAppAsync } = await load('android');
+  picker.launchCameraAsync.mockReturnValue(new Promise(() => {}));
+  void camera.pick('camera', 'temp/photo');
+
+  await camera.pick('gallery', 'temp/photo');
+
+  expect(reloadAppAsync).toHaveBeenCalledOnce();
+});

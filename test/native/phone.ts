@@ -16,9 +16,10 @@ export async function loadAdapter(name, os, libraries = {}) {
     hasCamera: vi.fn(async () => true),
     inspectPicture: vi.fn(),
   };
+  const reloadAppAsync = vi.fn();
   const mocks = {
     'react-native': { Platform: { OS: os } },
-    expo: { requireNativeModule: () => swift },
+    expo: { requireNativeModule: () => swift, reloadAppAsync },
     'expo-file-system': modern,
     'expo-file-system/legacy': legacy,
     ...libraries,
@@ -31,6 +32,7 @@ export async function loadAdapter(name, os, libraries = {}) {
     ...modern,
     legacy,
     swift,
+    reloadAppAsync,
     root,
     folderAt: (path) => folderAt(join(root, path)),
     has: (path) => existsSync(join(root, path)),
