@@ -62,11 +62,11 @@ export function createFormat(locale: string, region: Region, t: TFunction) {
         maximumFractionDigits: decimals,
       }),
   );
-  const timeStyle: Intl.DateTimeFormatOptions = {
-    hour: region.uses24HourClock ? '2-digit' : 'numeric',
-    minute: '2-digit',
-    ...(region.uses24HourClock !== null && { hourCycle: region.uses24HourClock ? 'h23' : 'h12' }),
-  };
+  const uses24HourClock =
+    region.uses24HourClock ?? !formatter({ hour: 'numeric' }).resolvedOptions().hour12;
+  const timeStyle: Intl.DateTimeFormatOptions = uses24HourClock
+    ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
+    : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
 
   const day = (key: DayKey, style: keyof typeof DAY_STYLES) =>
     formatter(DAY_STYLES[style]).format(dayToDate(key));
@@ -88,6 +88,7 @@ export function createFormat(locale: string, region: Region, t: TFunction) {
     /** The week in the region's order; 0 is Sunday. */
     weekdays: Array.from({ length: 7 }, (_, index) => (region.firstWeekday + index) % 7),
     defaultTempUnit: region.tempUnit,
+    uses24HourClock,
 
     day,
     /** The shortest name that leaves no doubt which day is meant. */

@@ -2,7 +2,7 @@ import { LegendList } from '@legendapp/list/react-native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { MonthKey } from '@/domain/days';
+import { isDayKey, type MonthKey } from '@/domain/days';
 import { useStartCapture } from '@/features/capture/use-start-capture';
 import { ROW_HEIGHT } from '@/features/common/entry-row';
 import { useFormat } from '@/i18n/locale';
@@ -33,6 +33,11 @@ export function TimelineList({ jump, onMonthInView }: Props) {
   const { items, atNewest, loadOlder, loadNewer } = useTimeline(jump);
   const [revealedId, setRevealedId] = useState<string | null>(null);
   const [held, setHeld] = useState(false);
+  const [listHeight, setListHeight] = useState(0);
+
+  // Without this padding, a short oldest month could not scroll to the top of the viewport.
+  const isMonthJump = jump.to !== null && !isDayKey(jump.to);
+  const paddingBottom = isMonthJump ? Math.max(0, listHeight - ROW_HEIGHT) : space.lg;
 
   if (!items) return null;
   return (
@@ -68,12 +73,12 @@ export function TimelineList({ jump, onMonthInView }: Props) {
       onUserScroll={() => held || setRevealedId(null)}
       scrollEnabled={!held}
       showsVerticalScrollIndicator={false}
-      contentContainerStyle={styles.content}
+      onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
+      contentContainerStyle={{ paddingBottom }}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: space.lg },
   month: { fontSize: 17, paddingHorizontal: space.page, paddingTop: space.md, paddingBottom: 2 },
 });
