@@ -1,8 +1,10 @@
 export type AuthResult = 'success' | 'cancel' | 'failure';
 
+export type Enrolment = 'biometrics' | 'passcode' | 'none';
+
 export interface Authenticator {
   /** The strongest check that the phone has set up. */
-  enrolment(): Promise<'biometrics' | 'passcode' | 'none'>;
+  enrolment(): Promise<Enrolment>;
   /** Shows the system prompt, during which the app may go inactive or to the background. */
   authenticate(options: { reason: string; allowPasscode: boolean }): Promise<AuthResult>;
 }

@@ -1,5 +1,5 @@
 export interface LocalNotification {
-  /** Milliseconds since the epoch. */
+  /** Epoch milliseconds. After a time zone change, iOS keeps the local time and Android the instant. */
   at: number;
   title: string;
   body: string;

@@ -1,7 +1,50 @@
+import type { AuthResult } from '@/device/authenticator';
 import type { Device } from '@/device/device';
+import type { PromptEvent } from '@/domain/lock';
 
-/** Asks the phone whether its owner is there. A phone with no passcode has no way to object. */
-export async function confirmOwner({ authenticator }: Device, reason: string): Promise<boolean> {
-  if ((await authenticator.enrolment()) === 'none') return true;
-  return (await authenticator.authenticate({ reason, allowPasscode: true })) === 'success';
+type PromptListener = (event: PromptEvent) => void;
+
+const promptListeners = new Set<PromptListener>();
+
+function emitPromptEvent(event: PromptEvent) {
+  for (const listener of promptListeners) listener(event);
 }
+
+/** Returns a function that unsubscribes `listener`. */
+export function subscribeToPrompts(listener: PromptListener): () => void {
+  promptListeners.add(listener);
+  return () => promptListeners.delete(listener);
+}
+
+/** A system prompt can background the app. These events keep the lock from treating that as leaving. */
+export async function trackPrompt<T>(showPrompt: () => Promise<T>): Promise<T> {
+  emitPromptEvent('promptOpened');
+  try {
+    return await showPrompt();
+  } finally {
+    emitPromptEvent('promptClosed');
+  }
+}
+
+function showAuthPrompt(device: Device, options: { reason: string; allowPasscode: boolean }) {
+  return trackPrompt(async () => {
+    const result = await device.authenticator.authenticate(options);
+    if (result === 'success') emitPromptEvent('authenticated');
+    return result;
+  });
+}
+
+export const authenticateWithBiometrics = (device: Device, reason: string): Promise<AuthResult> =>
+  showAuthPrompt(device, { reason, allowPasscode: false });
+
+/** Accepts biometrics or the passcode. Succeeds without a prompt if the phone has no passcode. */
+export async function authenticateOwner(device: Device, reason: string): Promise<AuthResult> {
+  if ((await device.authenticator.enrolment()) === 'none') {
+    emitPromptEvent('authenticated');
+    return 'success';
+  }
+  return showAuthPrompt(device, { reason, allowPasscode: true });
+}
+
+export const confirmOwner = async (device: Device, reason: string): Promise<boolean> =>
+  (await authenticateOwner(device, reason)) === 'success';

@@ -3,6 +3,10 @@ import * as Native from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import type { LocalNotification, Notifications } from '@/device/notifications';
+import { MINUTE_MS } from '@/domain/days';
+import { utcOffsetIn } from '@/domain/zones';
+
+import { clock } from './clock';
 
 const CHANNEL = 'reminder';
 
@@ -15,12 +19,28 @@ let lastTapped: string | undefined;
 // On Android `granted` stays true when the user turns the app's notifications off.
 const isGranted = ({ status }: Native.NotificationPermissionsStatus) => status === 'granted';
 
-async function schedule({ at, title, body }: LocalNotification) {
+function createTrigger(time: number, timeZone: string): Native.NotificationTriggerInput {
+  const { CALENDAR, DATE } = Native.SchedulableTriggerInputTypes;
+  // On Android the library converts every trigger to a fixed instant.
+  if (Platform.OS === 'android') return { type: DATE, date: time, channelId: CHANNEL };
+  // A calendar trigger without `timezone` fires at this local time in whichever zone is current.
+  const localTime = new Date(time + utcOffsetIn(timeZone, time) * MINUTE_MS);
+  return {
+    type: CALENDAR,
+    year: localTime.getUTCFullYear(),
+    month: localTime.getUTCMonth() + 1,
+    day: localTime.getUTCDate(),
+    hour: localTime.getUTCHours(),
+    minute: localTime.getUTCMinutes(),
+  };
+}
+
+async function scheduleNotification({ at, title, body }: LocalNotification, timeZone: string) {
   if (at < Date.now() + LEAST_NOTICE_MS) return;
   await Native.scheduleNotificationAsync({
     identifier: `${CHANNEL}-${at}`,
     content: { title, body, sound: true },
-    trigger: { type: Native.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL },
+    trigger: createTrigger(at, timeZone),
   });
 }
 
@@ -44,7 +64,8 @@ export const notifications: Notifications = {
     try {
       await Native.cancelAllScheduledNotificationsAsync();
       await Native.dismissAllNotificationsAsync();
-      for (const notification of upcoming) await schedule(notification);
+      const timeZone = clock.timeZone();
+      for (const notification of upcoming) await scheduleNotification(notification, timeZone);
     } finally {
       replacing.release();
     }

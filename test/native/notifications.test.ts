@@ -42,3 +42,29 @@ test("notifications that are off in Android's settings count as refused", async 
   });
   expect(await notifications.hasPermission()).toBe(false);
 });
+
+const REMINDER_TIME = Date.parse('2099-12-31T23:30Z');
+
+async function getScheduledTrigger(os) {
+  const scheduleNotificationAsync = vi.fn();
+  const { notifications } = await loadAdapter('notifications', os, {
+    '@/native/clock': { clock: { timeZone: () => 'Asia/Tokyo' } },
+    'expo-notifications': {
+      SchedulableTriggerInputTypes: { DATE: 'date', CALENDAR: 'calendar' },
+      cancelAllScheduledNotificationsAsync: async () => {},
+      dismissAllNotificationsAsync: async () => {},
+      scheduleNotificationAsync,
+    },
+  });
+  await notifications.replaceAll([{ at: REMINDER_TIME, title: '', body: '' }]);
+  return scheduleNotificationAsync.mock.lastCall[0].trigger;
+}
+
+test('iOS receives a local date and time without a time zone', async () => {
+  const expected = { type: 'calendar', year: 2100, month: 1, day: 1, hour: 8, minute: 30 };
+  expect(await getScheduledTrigger('ios')).toEqual(expected);
+});
+
+test('Android receives a fixed instant', async () => {
+  expect(await getScheduledTrigger('android')).toMatchObject({ type: 'date', date: REMINDER_TIME });
+});

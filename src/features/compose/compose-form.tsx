@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, type ScrollView } from 'react-native';
 
 import { goBack, openTimeline } from '@/features/common/navigation';
+import { useIsLocked } from '@/features/lock/lock-context';
 import type { Draft } from '@/journal/drafts/draft';
 import { discardDraft } from '@/journal/drafts/drafts';
 import { saveDraft, writingProblem } from '@/journal/drafts/save';
@@ -26,6 +27,7 @@ export function ComposeForm({ draft }: { draft: Draft }) {
   const { t } = useTranslation();
   const { feedback } = useDevice();
   const writing = useWriting(draft);
+  const isLocked = useIsLocked();
   const [problem, setProblem] = useState<ReturnType<typeof writingProblem>>(null);
   const finished = useRef(false);
 
@@ -63,6 +65,12 @@ export function ComposeForm({ draft }: { draft: Draft }) {
     if (problem) setProblem(writingProblem(draft, writing.read()));
   };
 
+  const leaveGuard = (
+    <LeaveGuard atRisk={Boolean(writing.autosaveError)} isFinished={() => finished.current} />
+  );
+  // Only the fields unmount: after a failed autosave, `writing` has the only copy of the note.
+  if (isLocked) return leaveGuard;
+
   const error = save.error ?? writing.autosaveError;
   const notice = problem ? t(`errors.${problem}`) : error ? describeError(t, error) : null;
   return (
@@ -94,17 +102,17 @@ export function ComposeForm({ draft }: { draft: Draft }) {
     >
       <DraftPhoto draftId={draft.id} photo={draft.photo} />
       <MoodRow
-        initial={draft.mood}
+        getInitialMood={() => writing.read().mood}
         highlighted={problem === 'moodMissing'}
         onChange={(mood) => change({ mood })}
       />
       <NoteField
-        initial={draft.note}
+        getInitialNote={() => writing.read().note}
         limit={draft.noteLimit}
         onChange={(note) => change({ note })}
       />
       <ContextChip draftId={draft.id} isNew={draft.kind === 'new'} context={draft.context} />
-      <LeaveGuard atRisk={Boolean(writing.autosaveError)} isFinished={() => finished.current} />
+      {leaveGuard}
     </Screen>
   );
 }

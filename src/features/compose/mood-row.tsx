@@ -11,18 +11,18 @@ import { radius, space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
 interface Props {
-  initial: Mood | null;
+  getInitialMood: () => Mood | null;
   /** Save was tapped with no mood chosen. */
   highlighted: boolean;
   onChange: (mood: Mood) => void;
 }
 
-export function MoodRow({ initial, highlighted, onChange }: Props) {
+export function MoodRow({ getInitialMood, highlighted, onChange }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
   const { feedback } = useDevice();
-  const [chosen, setChosen] = useState(initial);
+  const [chosen, setChosen] = useState(getInitialMood);
 
   function choose(mood: Mood) {
     feedback.haptic('selection');

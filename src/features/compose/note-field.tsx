@@ -8,16 +8,16 @@ import { Input } from '@/ui/text-field';
 import { radius, space, themedStyles } from '@/ui/theme';
 
 interface Props {
-  initial: string;
+  getInitialNote: () => string;
   limit: number;
   onChange: (note: string) => void;
 }
 
 /** Has no `maxLength`, which would cut a long paste and count an emoji several times. */
-export function NoteField({ initial, limit, onChange }: Props) {
+export function NoteField({ getInitialNote, limit, onChange }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [note, setNote] = useState(initial);
+  const [note, setNote] = useState(getInitialNote);
   const [focused, setFocused] = useState(false);
   const [textHeight, setTextHeight] = useState(0);
   const length = Number.isFinite(limit) ? noteLength(note) : null;

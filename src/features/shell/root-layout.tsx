@@ -1,3 +1,7 @@
+import { LockGate } from '@/features/lock/lock-gate';
+import { ReminderScheduler } from '@/features/reminder/reminder-scheduler';
+import { ReminderTapHandler } from '@/features/reminder/reminder-tap-handler';
+
 import { JournalGate } from './journal-gate';
 import { RootStack } from './root-stack';
 import { Surroundings } from './surroundings';
@@ -7,7 +11,11 @@ export function RootLayout() {
   return (
     <Surroundings>
       <JournalGate>
-        <RootStack />
+        <LockGate>
+          <RootStack />
+          <ReminderTapHandler />
+        </LockGate>
+        <ReminderScheduler />
         <Upkeep />
       </JournalGate>
     </Surroundings>

@@ -5,8 +5,10 @@ import compose from './compose.json';
 import context from './context.json';
 import entry from './entry.json';
 import errors from './errors.json';
+import lock from './lock.json';
 import memories from './memories.json';
 import recovery from './recovery.json';
+import reminder from './reminder.json';
 import search from './search.json';
 import settings from './settings.json';
 import timeline from './timeline.json';
@@ -19,8 +21,10 @@ export const en = {
   context,
   entry,
   errors,
+  lock,
   memories,
   recovery,
+  reminder,
   search,
   settings,
   timeline,
