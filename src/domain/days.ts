@@ -7,6 +7,12 @@ export type DayKey = string;
 /** `YYYY-MM`. */
 export type MonthKey = string;
 
+/** Inclusive at both ends. */
+export interface DayRange {
+  first: DayKey;
+  last: DayKey;
+}
+
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
@@ -32,6 +38,8 @@ export function isDayKey(value: unknown): value is DayKey {
 /** 0 is Sunday. */
 export const weekdayOf = (day: DayKey): number => dayToDate(day).getUTCDay();
 
+export const getDayOfMonth = (day: DayKey): number => Number(day.slice(8));
+
 export const monthOf = (day: DayKey): MonthKey => day.slice(0, 7);
 
 export const yearOf = (dayOrMonth: DayKey | MonthKey): number => Number(dayOrMonth.slice(0, 4));
@@ -51,7 +59,7 @@ export function monthsOfYear(year: number): MonthKey[] {
 }
 
 export function daysOfMonth(month: MonthKey): DayKey[] {
-  const length = Number(lastDayOf(month).slice(8));
+  const length = getDayOfMonth(lastDayOf(month));
   return Array.from({ length }, (_, index) => `${month}-${String(index + 1).padStart(2, '0')}`);
 }
 

@@ -3,3 +3,6 @@ export const MOODS = [1, 2, 3, 4, 5] as const;
 export type Mood = (typeof MOODS)[number];
 
 export const MOOD_NAMES = { 1: 'awful', 2: 'bad', 3: 'okay', 4: 'good', 5: 'great' } as const;
+
+/** `average` must be between 1 and 5. Ties round up. */
+export const roundToMood = (average: number): Mood => Math.round(average) as Mood;

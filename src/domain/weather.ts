@@ -50,3 +50,24 @@ export const COMMON_WEATHER_CODES = [
   'snow',
   'rainandthunder',
 ] as const;
+
+const COMMON_CODE_BY_SKY: Record<Sky, (typeof COMMON_WEATHER_CODES)[number] | null> = {
+  clear: 'clearsky_day',
+  fair: 'clearsky_day',
+  partlyCloudy: 'partlycloudy_day',
+  cloudy: 'cloudy',
+  fog: 'fog',
+  lightRain: 'rain',
+  rain: 'rain',
+  heavyRain: 'rain',
+  showers: 'rain',
+  sleet: 'sleet',
+  lightSnow: 'snow',
+  snow: 'snow',
+  heavySnow: 'snow',
+  thunder: 'rainandthunder',
+  unknown: null,
+};
+
+/** Maps `weatherCode` to its category in `COMMON_WEATHER_CODES`, or to null if it is unknown. */
+export const getCommonWeatherCode = (weatherCode: string) => COMMON_CODE_BY_SKY[skyOf(weatherCode)];

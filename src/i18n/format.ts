@@ -21,6 +21,8 @@ type Styles = Record<string, Intl.DateTimeFormatOptions>;
 const DAY_STYLES = {
   /** 3 Jun */
   brief: { day: 'numeric', month: 'short' },
+  /** Wed 3 Jun */
+  briefWeekday: { weekday: 'short', day: 'numeric', month: 'short' },
   /** 3 June */
   plain: { day: 'numeric', month: 'long' },
   /** 3 June 2026 */

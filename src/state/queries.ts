@@ -20,7 +20,7 @@ export function useStreaks() {
 
 export const useIsEmpty = () => useJournalQuery(['entries', 'isEmpty'], isEmpty);
 
-export const useMonths = (options?: { enabled: boolean }) =>
+export const useMonths = (options?: { enabled?: boolean; subscribed?: boolean }) =>
   useJournalQuery(['entries', 'months'], readMonths, options);
 
 /** Leaves out the writing, so that typing in Compose redraws nothing behind it. */

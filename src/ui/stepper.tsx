@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from './button';
 
 interface Props {
-  unit: 'month' | 'year';
+  unit: 'day' | 'month' | 'year';
   /** Left out where there is nothing in that direction. */
   onPrevious?: () => void;
   onNext?: () => void;

@@ -21,6 +21,8 @@ body {
 #root {
   display: flex;
   height: 100%;
+  /* As on a phone, a drag selects no text. */
+  user-select: none;
 }
 
 #panel {

@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useFormat } from '@/i18n/locale';
 import { Card } from '@/ui/card';
+import { SplitRow } from '@/ui/split-row';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 
@@ -15,10 +16,10 @@ export function Facts({ rows }: { rows: readonly (Fact | false)[] }) {
       {rows
         .filter((row) => row !== false)
         .map(([label, value]) => (
-          <View key={label} accessible style={styles.row}>
+          <SplitRow key={label} accessible>
             <Text color="muted">{label}</Text>
             <Text strong>{typeof value === 'number' ? format.number(value) : value}</Text>
-          </View>
+          </SplitRow>
         ))}
     </Card>
   );
@@ -26,10 +27,4 @@ export function Facts({ rows }: { rows: readonly (Fact | false)[] }) {
 
 const styles = StyleSheet.create({
   card: { marginVertical: space.xs },
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: space.lg,
-  },
 });

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { PhotoSource } from '@/device/camera';
 import { isDayKey } from '@/domain/days';
-import { composeRoute, goBack } from '@/features/common/navigation';
+import { getComposeRoute, goBack } from '@/features/common/navigation';
 import { OpenSettingsButton } from '@/features/common/open-settings-button';
 import { useFormat } from '@/i18n/locale';
 import { capturePhoto } from '@/journal/drafts/capture';
@@ -43,7 +43,7 @@ export function CaptureScreen() {
     (journal, source: PhotoSource) => capturePhoto(journal, source, { dayKey }),
     (result) => {
       if (typeof result === 'object' && navigation.isFocused())
-        router.replace(composeRoute(result.draftId));
+        router.replace(getComposeRoute(result.draftId, request.returnTo));
     },
   );
   useEffect(() => capture(firstSource), [capture, firstSource]);

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { composeRoute, goBack } from '@/features/common/navigation';
+import { getComposeRoute, goBack } from '@/features/common/navigation';
 import { Photo } from '@/features/common/photo';
 import { useFormat } from '@/i18n/locale';
 import type { Draft } from '@/journal/drafts/draft';
@@ -34,7 +34,7 @@ export function DraftPrompt({ draft, onDiscarded }: Props) {
         <>
           <Button
             label={t('capture.continueDraft')}
-            onPress={() => router.replace(composeRoute(draft.id))}
+            onPress={() => router.replace(getComposeRoute(draft.id))}
           />
           <Button
             kind="secondary"

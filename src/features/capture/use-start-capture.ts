@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 
 import type { PhotoSource } from '@/device/camera';
 import type { DayKey } from '@/domain/days';
-import { openEntry } from '@/features/common/navigation';
+import { openEntry, type ReturnTarget } from '@/features/common/navigation';
 import { checkRoomFor } from '@/journal/drafts/capture';
 import { readDay } from '@/journal/entries/entries';
 import { today } from '@/journal/journal';
 import { useAction } from '@/state/action';
 
 /** Without a day, the moment belongs to the day on which its photo arrives. */
-export type CaptureRequest = { dayKey?: DayKey; source?: PhotoSource };
+export type CaptureRequest = { dayKey?: DayKey; source?: PhotoSource; returnTo?: ReturnTarget };
 
 const openCapture = (request: CaptureRequest) =>
   router.navigate({ pathname: '/capture', params: request });

@@ -5,10 +5,13 @@ import type { DayKey } from '@/domain/days';
 export const openEntry = (id: string) =>
   router.navigate({ pathname: '/entry/[id]', params: { id } });
 
-export const composeRoute = (draftId: string) =>
-  ({ pathname: '/compose', params: { draftId } }) as const;
+/** The screen that saving a new entry returns to, when it is not the Timeline. */
+export type ReturnTarget = 'calendar';
 
-export const openCompose = (draftId: string) => router.navigate(composeRoute(draftId));
+export const getComposeRoute = (draftId: string, returnTo?: ReturnTarget) =>
+  ({ pathname: '/compose', params: { draftId, returnTo } }) as const;
+
+export const openCompose = (draftId: string) => router.navigate(getComposeRoute(draftId));
 
 /** With `show`, the Timeline also brings that day into view. */
 export const openTimeline = (show?: DayKey) =>

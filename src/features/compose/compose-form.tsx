@@ -1,8 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type ScrollView } from 'react-native';
 
-import { goBack, openTimeline } from '@/features/common/navigation';
+import { goBack, openTimeline, type ReturnTarget } from '@/features/common/navigation';
 import { useIsLocked } from '@/features/lock/lock-context';
 import type { Draft } from '@/journal/drafts/draft';
 import { discardDraft } from '@/journal/drafts/drafts';
@@ -27,6 +28,7 @@ export function ComposeForm({ draft }: { draft: Draft }) {
   const { t } = useTranslation();
   const { feedback } = useDevice();
   const writing = useWriting(draft);
+  const { returnTo } = useLocalSearchParams<{ returnTo?: ReturnTarget }>();
   const isLocked = useIsLocked();
   const [problem, setProblem] = useState<ReturnType<typeof writingProblem>>(null);
   const finished = useRef(false);
@@ -48,7 +50,7 @@ export function ComposeForm({ draft }: { draft: Draft }) {
       finished.current = true;
       feedback.haptic('success');
       feedback.toast(t('compose.saved'), 'done');
-      if (draft.kind === 'new') openTimeline(draft.dayKey);
+      if (draft.kind === 'new' && returnTo !== 'calendar') openTimeline(draft.dayKey);
       else goBack();
     },
   );

@@ -1,4 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import GalleryVerticalEnd from 'lucide-react-native/icons/gallery-vertical-end';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +14,8 @@ import { Touchable } from '@/ui/touchable';
 
 export const TABS = [
   { route: 'index', name: 'timeline', icon: GalleryVerticalEnd },
+  { route: 'calendar', name: 'calendar', icon: CalendarDays },
+  { route: 'insights', name: 'insights', icon: ChartLine },
   { route: 'settings', name: 'settings', icon: Settings },
 ] as const;
 

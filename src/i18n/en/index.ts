@@ -1,10 +1,12 @@
 import backup from './backup.json';
+import calendar from './calendar.json';
 import capture from './capture.json';
 import common from './common.json';
 import compose from './compose.json';
 import context from './context.json';
 import entry from './entry.json';
 import errors from './errors.json';
+import insights from './insights.json';
 import lock from './lock.json';
 import memories from './memories.json';
 import recovery from './recovery.json';
@@ -15,12 +17,14 @@ import timeline from './timeline.json';
 
 export const en = {
   backup,
+  calendar,
   capture,
   common,
   compose,
   context,
   entry,
   errors,
+  insights,
   lock,
   memories,
   recovery,
