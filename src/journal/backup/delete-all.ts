@@ -6,6 +6,7 @@ import { JournalError } from '../errors';
 import type { Journal } from '../journal';
 import { removeQuietly } from '../media/photos';
 import { sweepMedia } from '../media/sweep';
+import { purgeDeletedText } from '../storage/checkpoint';
 import {
   CAPTURE_FOLDER,
   DRAFTS_FOLDER,
@@ -23,7 +24,7 @@ async function eraseTraces(journal: Journal): Promise<void> {
   const { db, device } = journal;
   await sweepMedia(journal);
   await sql`vacuum`.execute(db);
-  await sql`pragma wal_checkpoint(truncate)`.execute(db);
+  await purgeDeletedText(db);
   await device.images.clearCaches();
   await device.files.remove(MARKER);
 }

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { noop } from 'es-toolkit/function/noop';
 
 import type { DayKey } from '@/domain/days';
 import { MAX_ENTRIES_PER_DAY, type Entry } from '@/domain/entry';
@@ -6,6 +6,7 @@ import { MAX_ENTRIES_PER_DAY, type Entry } from '@/domain/entry';
 import { JournalError } from '../errors';
 import type { Journal } from '../journal';
 import { changeMedia } from '../media/change-media';
+import { purgeDeletedText } from '../storage/checkpoint';
 import { DRAFTS_FOLDER, filesOf, MEDIA_FOLDER } from '../storage/paths';
 import { selectEntries, toEntry } from './rows';
 
@@ -48,7 +49,7 @@ export function deleteEntry(journal: Journal, id: string): Promise<void> {
         ...edits.flatMap((edit) => filesOf(DRAFTS_FOLDER, edit)),
       ];
     });
-    // The log still holds the deleted text. If emptying it fails, the entry is gone all the same.
-    await sql`pragma wal_checkpoint(truncate)`.execute(db).catch(() => {});
+    // The deletion has committed, and `sweepAfterStart` retries a failed purge.
+    await purgeDeletedText(db).catch(noop);
   });
 }

@@ -1,4 +1,5 @@
 import { partition } from 'es-toolkit/array/partition';
+import { noop } from 'es-toolkit/function/noop';
 
 import type { Device } from '@/device/device';
 import type { Entry } from '@/domain/entry';
@@ -7,6 +8,7 @@ import { capBackupReminder } from '../backup/status';
 import { insertEntries } from '../entries/rows';
 import type { Journal } from '../journal';
 import { changeMedia } from '../media/change-media';
+import { purgeDeletedText } from '../storage/checkpoint';
 import { DRAFTS_FOLDER, filesOf, MEDIA_FOLDER, mediaFile, newPhotoPaths } from '../storage/paths';
 import type { Db } from '../storage/schema';
 import { eachInTurn, type Job } from './job';
@@ -138,5 +140,6 @@ export async function replaceWithImport(
       ];
     });
   });
+  await purgeDeletedText(db).catch(noop);
   return { added: prepared.entries.length, skipped: 0, photosRestored: 0 };
 }

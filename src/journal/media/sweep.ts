@@ -1,6 +1,7 @@
 import type { Path } from '@/device/files';
 
 import type { Journal } from '../journal';
+import { purgeDeletedText } from '../storage/checkpoint';
 import { DRAFTS_FOLDER, MEDIA_FOLDER, PHOTO_SUBFOLDERS, UNFINISHED_FOLDER } from '../storage/paths';
 
 async function removeStrays({ db, device }: Journal, table: 'entries' | 'drafts', folder: Path) {
@@ -28,5 +29,6 @@ export function sweepAfterStart(journal: Journal): Promise<void> {
   return journal.write([], async () => {
     await removeStrays(journal, 'drafts', DRAFTS_FOLDER);
     if ((await journal.device.files.list(UNFINISHED_FOLDER)).length > 0) await sweepMedia(journal);
+    await purgeDeletedText(journal.db);
   });
 }
