@@ -34,8 +34,8 @@ class RangeReader extends Reader<Path> {
   }
 }
 
-const leavesFolder = (name: string) =>
-  /^([/\\]|[a-z]:)/i.test(name) || name.split(/[/\\]/).includes('..');
+const escapesDirectory = (name: string) =>
+  /^(\\|[a-z]:)/i.test(name) || name.split(/[/\\]/).includes('..');
 
 const isPasswordFault = (error: unknown) =>
   [ERR_ENCRYPTED, ERR_INVALID_PASSWORD].includes((error as Error | undefined)?.message ?? '');
@@ -125,13 +125,13 @@ export function createZipArchiver(files: StreamingFiles): Archiver {
           only?.some((want) => (want.endsWith('/') ? name.startsWith(want) : name === want)) ??
           true,
       );
-      const stray = members.find(({ name }) => leavesFolder(name));
+      const stray = members.find(({ name }) => escapesDirectory(name));
       if (stray) throw new Error(`An archive member points outside its folder: ${stray.name}`);
 
       await files.makeFolder(folder);
       try {
         await eachMember(members, job, ({ entry, name }, onprogress) =>
-          writeTo(`${folder}/${name}`, (output) =>
+          writeTo(`${folder}/${name.replace(/^\/+/, '')}`, (output) =>
             entry.getData(output, { password, signal, onprogress, checkCrc32: true }),
           ),
         );

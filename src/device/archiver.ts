@@ -28,7 +28,8 @@ export interface Archiver {
   list(archive: Path): Promise<ArchiveMember[]>;
   /**
    * Unpacks into `folder`, creating it. `only` is a short list of member names or of folder
-   * prefixes ending in "/". Rejects with `WrongPasswordError` if the password is wrong or lacking.
+   * prefixes ending in "/". A leading "/" in a member name is ignored. Rejects with
+   * `WrongPasswordError` if `job.password` is wrong or missing.
    */
   unpack(
     archive: Path,

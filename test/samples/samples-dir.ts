@@ -13,3 +13,6 @@ function findSamplesDir() {
 
 /** The absolute path of the folder that holds `samples/` and `tools/`. */
 export const SAMPLES_DIR = findSamplesDir();
+
+export const getSamplePath = (relativePath: string) =>
+  resolve(SAMPLES_DIR, 'samples', relativePath);

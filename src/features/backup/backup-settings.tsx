@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Import from 'lucide-react-native/icons/import';
 import { useTranslation } from 'react-i18next';
 
+import { openOtherAppImport } from '@/features/common/navigation';
 import { useIsEmpty } from '@/state/queries';
 import { ActionRow, Section } from '@/ui/rows';
 
@@ -25,6 +27,12 @@ export function BackupSettings() {
         icon={ArchiveRestore}
         label={t('backup.settings.import')}
         onPress={() => router.navigate('/import')}
+      />
+      <ActionRow
+        icon={Import}
+        label={t('otherApps.title')}
+        detail={t('otherApps.apps')}
+        onPress={openOtherAppImport}
       />
       <SpaceUsedRow />
     </Section>

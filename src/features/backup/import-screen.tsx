@@ -1,9 +1,12 @@
+import { useLocalSearchParams } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import FileX from 'lucide-react-native/icons/file-x';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ImportRefusal } from '@/journal/import/refusal';
+import { ExportGuide } from '@/features/other-apps/export-guide';
+import { MoodMappingForm } from '@/features/other-apps/mood-mapping-form';
+import { ImportRefusal, isOtherAppCause } from '@/journal/import/refusal';
 import { Button } from '@/ui/button';
 import { Text } from '@/ui/text';
 
@@ -16,19 +19,36 @@ import { ImportSummary } from './import-summary';
 import { useImport } from './use-import';
 import { Working } from './working';
 
-/** Opens the file picker at once, and stands behind it for a second try. */
+function getFailureTitleKey(error: unknown, isFromOtherApp: boolean) {
+  if (!(error instanceof ImportRefusal)) return 'backup.import.failed';
+  return isFromOtherApp || isOtherAppCause(error.reason)
+    ? 'otherApps.invalid'
+    : 'backup.import.invalid';
+}
+
+const isUnknownFormatError = (error: unknown) =>
+  error instanceof ImportRefusal && ['notZip', 'noManifest'].includes(error.reason);
+
+/** Opens the file picker on mount. With `source=otherApp` it shows the export guide first. */
 export function ImportScreen() {
   const { t } = useTranslation();
   const { step, percent, chooseFile, cancel } = useImport();
-  const onOpen = useEffectEvent(chooseFile);
-  useEffect(() => onOpen(), []);
+  const isFromOtherApp = useLocalSearchParams().source === 'otherApp';
+  const onMount = useEffectEvent(() => {
+    if (!isFromOtherApp) chooseFile();
+  });
+  useEffect(() => onMount(), []);
 
   const picking = step.name === 'reading' && percent === null;
   const chooseButton = (
     <Button label={t('backup.import.choose')} busy={picking} onPress={chooseFile} />
   );
 
+  if (isFromOtherApp && step.name === 'failed' && isUnknownFormatError(step.error))
+    return <ExportGuide showFormatError footer={chooseButton} />;
+
   if (step.name === 'start' || picking) {
+    if (isFromOtherApp) return <ExportGuide footer={chooseButton} />;
     return (
       <FlowScreen
         icon={ArchiveRestore}
@@ -52,6 +72,8 @@ export function ImportScreen() {
       );
     case 'password':
       return <ImportPassword lastWasWrong={step.lastWasWrong} onAnswer={step.answer} />;
+    case 'moodMapping':
+      return <MoodMappingForm customMoods={step.customMoods} onSubmit={step.answer} />;
     case 'summary':
       return step.prepared.damage ? (
         <DamagedBackup
@@ -68,9 +90,7 @@ export function ImportScreen() {
       return (
         <FlowScreen
           icon={FileX}
-          title={t(
-            step.error instanceof ImportRefusal ? 'backup.import.invalid' : 'backup.import.failed',
-          )}
+          title={t(getFailureTitleKey(step.error, isFromOtherApp))}
           footer={chooseButton}
         >
           <Failure error={step.error} />

@@ -2,6 +2,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OmissionsCard } from '@/features/other-apps/omissions-card';
 import { useFormat } from '@/i18n/locale';
 import { canReplace } from '@/journal/import/apply';
 import type { PreparedImport } from '@/journal/import/prepared';
@@ -60,6 +61,7 @@ export function ImportSummary({ prepared, summary, onChoose }: Props) {
           known > 0 && [t('backup.summary.known'), known],
         ]}
       />
+      <OmissionsCard omissionCounts={prepared.omissionCounts} />
       <Text variant="caption" color="muted" centered>
         {t(replaceable ? 'backup.summary.mergeOrReplace' : 'backup.summary.mergeOnly')}
       </Text>

@@ -7,6 +7,7 @@ import type { PreparedImport } from '@/journal/import/prepared';
 import { summariseImport, type ImportSummary } from '@/journal/import/summary';
 import type { Job } from '@/journal/import/job';
 import type { Journal } from '@/journal/journal';
+import type { CustomMood, MoodMapping } from '@/journal/other-apps/custom-moods';
 import { useJournal } from '@/state/journal';
 
 import { useJob } from './use-job';
@@ -17,6 +18,11 @@ export type ImportChoice = 'merge' | 'mergeAll' | 'replace';
 type ImportStep =
   | { name: 'start' | 'reading' | 'writing' }
   | { name: 'password'; lastWasWrong: boolean; answer: (password: string) => void }
+  | {
+      name: 'moodMapping';
+      customMoods: readonly CustomMood[];
+      answer: (mapping: MoodMapping) => void;
+    }
   | {
       name: 'summary';
       prepared: PreparedImport;
@@ -49,8 +55,18 @@ async function runImport(journal: Journal, job: Required<Job>, show: (step: Impo
     return password;
   }
 
+  async function requestMoodMapping(customMoods: readonly CustomMood[]) {
+    const mapping = await ask<MoodMapping>((answer) => ({
+      name: 'moodMapping',
+      customMoods,
+      answer,
+    }));
+    show({ name: 'reading' });
+    return mapping;
+  }
+
   show({ name: 'reading' });
-  const prepared = await prepareImport(journal, { ...job, askPassword });
+  const prepared = await prepareImport(journal, { ...job, askPassword, requestMoodMapping });
   if (!prepared) return null;
   try {
     const summary = await summariseImport(journal, prepared);

@@ -13,6 +13,9 @@ export const getComposeRoute = (draftId: string, returnTo?: ReturnTarget) =>
 
 export const openCompose = (draftId: string) => router.navigate(getComposeRoute(draftId));
 
+export const openOtherAppImport = () =>
+  router.navigate({ pathname: '/import', params: { source: 'otherApp' } });
+
 /** With `show`, the Timeline also brings that day into view. */
 export const openTimeline = (show?: DayKey) =>
   router.dismissTo({ pathname: '/', params: show ? { show } : {} });

@@ -9,6 +9,7 @@ import errors from './errors.json';
 import insights from './insights.json';
 import lock from './lock.json';
 import memories from './memories.json';
+import otherApps from './other-apps.json';
 import recovery from './recovery.json';
 import reminder from './reminder.json';
 import search from './search.json';
@@ -27,6 +28,7 @@ export const en = {
   insights,
   lock,
   memories,
+  otherApps,
   recovery,
   reminder,
   search,

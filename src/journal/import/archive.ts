@@ -1,4 +1,5 @@
 import { chunk } from 'es-toolkit/array/chunk';
+import { uniq } from 'es-toolkit/array/uniq';
 import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { WrongPasswordError, type ArchiveMember } from '@/device/archiver';
@@ -35,6 +36,17 @@ const NAMES_PER_CALL = 200;
 /** Each costs a pass over the archive's directory, so past this the whole counts as damaged. */
 const MAX_BROKEN_MEMBERS = 200;
 
+/**
+ * Returns the archiver's `only` option for `batch`. A large batch is selected by directory, which
+ * still skips an export's videos. Undefined extracts the whole archive.
+ */
+function getExtractionFilter(batch: readonly Member[]): string[] | undefined {
+  const names = batch.map(({ name }) => name);
+  if (names.length <= NAMES_PER_CALL) return names;
+  const directories = uniq(names.map((name) => name.replace(/([^/])\/[^/]*$/, '$1/')));
+  return directories.length <= NAMES_PER_CALL ? directories : undefined;
+}
+
 export async function startsAsZip(files: Files, file: Path): Promise<boolean> {
   return String.fromCharCode(...(await files.readRange(file, 0, 2))) === 'PK';
 }
@@ -61,9 +73,9 @@ export async function openArchive(job: ImportJob, file: Path): Promise<Archive> 
   let password: string | undefined;
   let passwordProven = false;
 
-  /** Says whether all of `batch` came out. A long batch unpacks the whole archive. */
+  /** Returns whether every member of `batch` was extracted. */
   async function tryUnpack(batch: readonly Member[], { onProgress }: Job = {}): Promise<boolean> {
-    const only = batch.length > NAMES_PER_CALL ? undefined : batch.map(({ name }) => name);
+    const only = getExtractionFilter(batch);
     try {
       await journal.write([], () =>
         archiver.unpack(file, folder, { only, password, signal, onProgress }),
@@ -107,10 +119,13 @@ export async function openArchive(job: ImportJob, file: Path): Promise<Archive> 
   const unpack: Archive['unpack'] = async (wanted, progress) => {
     const names = new Set(wanted.map(({ name }) => name));
     const batch = members.filter(({ name }) => names.has(name));
-    const written = batch.length > NAMES_PER_CALL ? listed : batch;
+    const prefixes = getExtractionFilter(batch) ?? [''];
+    const extractedMembers = listed.filter(({ name }) =>
+      prefixes.some((prefix) => name.startsWith(prefix)),
+    );
     await needRoom(
       files,
-      sumBy(written, ({ size }) => size),
+      sumBy(extractedMembers, ({ size }) => size),
     );
 
     const broken = new Set<Member>();
@@ -129,12 +144,19 @@ export async function openArchive(job: ImportJob, file: Path): Promise<Archive> 
 
   async function readText(member: Member) {
     checkSize(member, LIMITS.textMegabytes);
-    const text = await files.readText(await unpackOne(member));
-    if (wasMisread(text, member.size)) throw new ImportRefusal('notUtf8', { name: member.path });
-    return text;
+    return readTextFile(files, await unpackOne(member), member.path);
   }
 
   return { members, unpack, unpackOne, readText };
+}
+
+/** Rejects a file that exceeds `LIMITS.textMegabytes` or is not UTF-8. `name` is for the message. */
+export async function readTextFile(files: Files, file: Path, name: string): Promise<string> {
+  const size = (await files.size(file)) ?? 0;
+  checkSize({ path: name, size }, LIMITS.textMegabytes);
+  const text = await files.readText(file);
+  if (wasMisread(text, size)) throw new ImportRefusal('notUtf8', { name });
+  return text;
 }
 
 /** A U+FFFD that the decoder put in makes the text longer than its file, byte-order mark aside. */

@@ -5,6 +5,7 @@ import { readBackup } from '../backup/read-backup';
 import { blameFullStorage } from '../errors';
 import type { Journal } from '../journal';
 import { removeQuietly } from '../media/photos';
+import { readExportArchive, readExportFile } from '../other-apps/read-export';
 import { newWorkFolder } from '../storage/paths';
 import { openArchive, startsAsZip, type Archive } from './archive';
 import { entrySchema, parseEntries } from './entry-rules';
@@ -13,36 +14,22 @@ import { LIMITS } from './limits';
 import type { ImportContent, ImportJob, ImportRequest, PreparedImport } from './prepared';
 import { ImportRefusal } from './refusal';
 
-/** Gives null for a file that is not of its kind. The first to know a file reads it. */
-type Reader<Input> = (job: ImportJob, input: Input) => Promise<ImportContent | null>;
-
-const ZIP_READERS: Reader<Archive>[] = [readBackup];
-const PLAIN_FILE_READERS: Reader<Path>[] = [];
-
-async function readWith<Input>(readers: Reader<Input>[], job: ImportJob, input: Input) {
-  for (const read of readers) {
-    const content = await read(job, input);
-    if (content) return content;
-  }
-  return null;
-}
-
 /** Goes by content alone, as names and types do not survive mail and cloud drives. */
 async function recognise(job: ImportJob, file: Path, wrappings = 0): Promise<ImportContent> {
   const { device } = job.journal;
   const content = (await startsAsZip(device.files, file))
     ? await readZip(job, await openArchive(job, file), wrappings)
-    : await readWith(PLAIN_FILE_READERS, job, file);
+    : await readExportFile(job, file);
   if (!content) throw new ImportRefusal('notZip');
   await removeQuietly(device, [file]);
   return content;
 }
 
 async function readZip(job: ImportJob, archive: Archive, wrappings: number) {
-  const content = await readWith(ZIP_READERS, job, archive);
+  const content = (await readBackup(job, archive)) ?? (await readExportArchive(job, archive));
   if (content) return content;
 
-  const [inner, another] = archive.members.filter(({ path }) => /\.zip$/i.test(path));
+  const [inner, another] = archive.members.filter(({ path }) => /\.(zip|daylio)$/i.test(path));
   if (!inner) throw new ImportRefusal('noManifest');
   if (another) throw new ImportRefusal('severalBackups');
   if (wrappings === LIMITS.wrappings) throw new ImportRefusal('nestedTooDeep');
@@ -58,10 +45,14 @@ export async function prepareImport(
   const folder = newWorkFolder(device);
   const file: Path = `${folder}/picked`;
   try {
-    if (!(await device.documents.pick(file))) return null;
+    const pickedFile = await device.documents.pick(file);
+    if (!pickedFile) return null;
     stopIfCancelled(request);
     request.onProgress?.(0);
-    const content = await recognise({ ...request, journal, folder }, file);
+    const content = await recognise(
+      { ...request, journal, folder, fileName: pickedFile.name },
+      file,
+    );
     if (content.entries.length === 0 && !content.damage) throw new ImportRefusal('noEntries');
     if (content.source !== 'backup') parseEntries(entrySchema, content.entries);
     stopIfCancelled(request);

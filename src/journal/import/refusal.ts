@@ -1,4 +1,19 @@
+const OTHER_APP_CAUSES = [
+  'exportDamaged',
+  'workbook',
+  'csvColumn',
+  'csvRow',
+  'csvDate',
+  'csvDateOrder',
+  'csvDateConflict',
+  'csvTime',
+] as const;
+
+export const isOtherAppCause = (reason: RefusalCause): boolean =>
+  OTHER_APP_CAUSES.some((cause) => cause === reason);
+
 export type RefusalCause =
+  | (typeof OTHER_APP_CAUSES)[number]
   | 'notZip'
   | 'damaged'
   | 'noManifest'
