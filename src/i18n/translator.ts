@@ -2,9 +2,13 @@ import 'intl-pluralrules';
 
 import { createInstance } from 'i18next';
 
-import { en } from './en';
+import de from './catalogues/de.json';
+import en from './catalogues/en.json';
+import es from './catalogues/es.json';
+import ja from './catalogues/ja.json';
 
-const CATALOGUES = { en };
+/** German, Spanish and Japanese are model-translated. */
+export const CATALOGUES = { de, en, es, ja };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 
 import { skyOf } from '@/domain/weather';
-import { en } from '@/i18n/en';
+import en from '@/i18n/catalogues/en.json';
 import { townsNear } from '@/journal/places/gazetteer';
 
 import { SAMPLES_DIR } from './samples-dir';

@@ -13,7 +13,7 @@ import { Text } from '@/ui/text';
 import { ContextSettings } from './context-settings';
 
 export function SettingsScreen() {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   return (
     <Screen aboveTabBar header={<TitleBar title={t('common.tabs.settings')} />}>
       <BackupSettings />
@@ -30,6 +30,11 @@ export function SettingsScreen() {
       <Text variant="caption" color="muted" centered>
         {t('settings.credit')}
       </Text>
+      {i18n.resolvedLanguage !== 'en' && (
+        <Text variant="caption" color="muted" centered>
+          {t('settings.translationCredit')}
+        </Text>
+      )}
     </Screen>
   );
 }
