@@ -15,18 +15,24 @@ interface Props {
 /** Asks before something that cannot be undone. */
 export function ConfirmSheet({ title, message, confirmLabel, onConfirm, onClose }: Props) {
   const { t } = useTranslation();
+
+  function handleConfirm() {
+    onClose();
+    onConfirm();
+  }
+
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={
+        <>
+          <Button kind="danger" label={confirmLabel} onPress={handleConfirm} />
+          <Button kind="secondary" label={t('common.cancel')} onPress={onClose} />
+        </>
+      }
+    >
       <Text color="muted">{message}</Text>
-      <Button
-        kind="danger"
-        label={confirmLabel}
-        onPress={() => {
-          onClose();
-          onConfirm();
-        }}
-      />
-      <Button kind="secondary" label={t('common.cancel')} onPress={onClose} />
     </Sheet>
   );
 }

@@ -33,14 +33,12 @@ export function TitleBar({ title, choice, children }: TitleBarProps) {
               onPress={choice.onPress}
               style={styles.choice}
             >
-              <Text variant="title" maxFontSizeMultiplier={1.3}>
-                {(cramped && choice.shortTitle) || title}
-              </Text>
+              <Text variant="title">{(cramped && choice.shortTitle) || title}</Text>
               <Icon glyph={ChevronDown} size={20} />
             </Touchable>
           </View>
         ) : (
-          <Text variant="title" role="heading" maxFontSizeMultiplier={1.3}>
+          <Text variant="title" role="heading">
             {title}
           </Text>
         )}
@@ -75,6 +73,7 @@ export function TopBar({ leave, onLeave, center, children }: TopBarProps) {
 
 const styles = StyleSheet.create({
   titleBar: {
+    minHeight: TARGET + space.md + space.sm,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: space.page,

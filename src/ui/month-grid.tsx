@@ -5,7 +5,7 @@ import { weeksOfMonth, type DayKey, type MonthKey } from '@/domain/days';
 import { useFormat } from '@/i18n/locale';
 
 import { Text } from './text';
-import { space } from './theme';
+import { space, TARGET } from './theme';
 
 interface Props {
   month: MonthKey;
@@ -16,7 +16,7 @@ interface Props {
 export function MonthGrid({ month, renderDay }: Props) {
   const format = useFormat();
   return (
-    <View>
+    <View style={styles.grid}>
       <View aria-hidden style={[styles.week, styles.weekdays]}>
         {format.weekdays.map((weekday) => (
           <Text key={weekday} variant="caption" color="muted" centered style={styles.cell}>
@@ -38,6 +38,8 @@ export function MonthGrid({ month, renderDay }: Props) {
 }
 
 const styles = StyleSheet.create({
+  // On a narrow screen the grid extends into the page margins to keep the minimum touch target.
+  grid: { width: '100%', minWidth: 7 * TARGET, alignSelf: 'center' },
   weekdays: { paddingVertical: space.sm },
   week: { flexDirection: 'row' },
   cell: { flex: 1 },

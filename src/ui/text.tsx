@@ -17,9 +17,16 @@ const variants = StyleSheet.create({
   tiny: { fontSize: 11, lineHeight: 14 },
 });
 
+/** As in the platforms' own type scales, large styles grow less than body text. */
+const MAX_FONT_SCALE: Partial<Record<keyof typeof variants, number>> = {
+  title: 1.3,
+  heading: 1.4,
+  subheading: 1.7,
+};
+
 const modifiers = StyleSheet.create({
   // Without this, text in a row pushes its neighbours out instead of wrapping.
-  base: { flexShrink: 1, maxWidth: '100%' },
+  base: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   strong: { fontWeight: '600' },
   centered: { textAlign: 'center' },
 });
@@ -42,6 +49,7 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE[variant]}
       {...props}
       style={[
         modifiers.base,

@@ -1,6 +1,5 @@
 import { keyBy } from 'es-toolkit/array/keyBy';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import {
   daysOfMonth,
@@ -16,7 +15,6 @@ import { readDaySummaries, type DaySummary } from '@/journal/entries/day-summari
 import { useToday } from '@/state/today';
 import { MonthGrid } from '@/ui/month-grid';
 import { Text } from '@/ui/text';
-import { TARGET } from '@/ui/theme';
 
 import { EmptyDay, FutureDay, LoggedDay } from './calendar-days';
 
@@ -46,9 +44,7 @@ export function CalendarMonth({ month }: { month: MonthKey }) {
 
   return (
     <>
-      <View style={styles.grid}>
-        <MonthGrid month={monthSummary.month} renderDay={renderDay} />
-      </View>
+      <MonthGrid month={monthSummary.month} renderDay={renderDay} />
       <MonthCaption {...monthSummary} />
     </>
   );
@@ -73,8 +69,3 @@ function MonthCaption({ month, days }: { month: MonthKey; days: readonly DaySumm
     </Text>
   );
 }
-
-const styles = StyleSheet.create({
-  // On a narrow screen the grid extends into the page margins to keep the minimum touch target.
-  grid: { width: '100%', minWidth: 7 * TARGET, alignSelf: 'center' },
-});

@@ -25,7 +25,7 @@ export function DayControl({ draft }: { draft: Draft }) {
   const move = useAction((journal, day: DayKey) => setDraftDay(journal, draft.id, day), close);
 
   const label = (
-    <Text variant="label" centered>
+    <Text variant="label" centered maxFontSizeMultiplier={1.3}>
       {name}
     </Text>
   );

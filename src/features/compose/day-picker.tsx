@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { addMonths, monthOf, type DayKey } from '@/domain/days';
+import { addMonths, getDayOfMonth, monthOf, type DayKey } from '@/domain/days';
 import { useFormat } from '@/i18n/locale';
 import { MonthGrid } from '@/ui/month-grid';
 import { Sheet } from '@/ui/sheet';
@@ -48,9 +48,10 @@ export function DayPicker({ chosen, latest, onChoose, onClose }: Props) {
               <Text
                 color={day === chosen ? 'onAccent' : 'text'}
                 strong={day === chosen}
+                maxFontSizeMultiplier={1.6}
                 style={styles.number}
               >
-                {format.number(Number(day.slice(8)))}
+                {format.number(getDayOfMonth(day))}
               </Text>
             </Touchable>
           )}

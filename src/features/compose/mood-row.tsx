@@ -53,6 +53,7 @@ export function MoodRow({ getInitialMood, highlighted, onChange }: Props) {
               variant="caption"
               color={mood === chosen ? 'text' : 'muted'}
               strong={mood === chosen}
+              maxFontSizeMultiplier={1.3}
             >
               {format.mood(mood)}
             </Text>

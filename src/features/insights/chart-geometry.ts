@@ -10,10 +10,8 @@ const MOOD_ROW_HEIGHT = 32;
 export const PLOT_HEIGHT = MOOD_ROW_HEIGHT * MOODS.length;
 /** Keeps the selection marker on the first and last day inside the plot. */
 const HORIZONTAL_PADDING = 8;
-/** Gives the moving average a 21-day window. */
-const TREND_RADIUS_DAYS = 10;
-/** Weekly entries still produce a continuous trend line. */
-const TREND_MAX_GAP_DAYS = 7;
+/** Gives the moving average a 31-day window. */
+const TREND_RADIUS_DAYS = 15;
 
 export interface ChartPoint {
   day: MoodDay;
@@ -85,4 +83,4 @@ function smoothPoints(points: readonly ChartPoint[]): ChartPoint[] {
 export const buildDailyPath = (points: readonly ChartPoint[]) => buildLinePath(points, 1);
 
 export const buildTrendPath = (points: readonly ChartPoint[]) =>
-  buildLinePath(smoothPoints(points), TREND_MAX_GAP_DAYS);
+  buildLinePath(smoothPoints(points), TREND_RADIUS_DAYS);

@@ -25,9 +25,7 @@ export function StreakCards() {
           style={styles.card}
         >
           <View style={styles.valueRow}>
-            <Text variant="title" maxFontSizeMultiplier={1.3}>
-              {format.number(streaks[kind])}
-            </Text>
+            <Text variant="title">{format.number(streaks[kind])}</Text>
             <Text variant="caption" color="muted">
               {t('insights.streak.unit', { count: streaks[kind] })}
             </Text>

@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useStartCapture } from '@/features/capture/use-start-capture';
+import { openOtherAppImport } from '@/features/common/navigation';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { space } from '@/ui/theme';
@@ -26,11 +27,14 @@ export function EmptyTimeline() {
           onPress={() => startCapture({})}
           style={styles.start}
         />
-        <Button
-          kind="quiet"
-          label={t('backup.import.title')}
-          onPress={() => router.navigate('/import')}
-        />
+        <View>
+          <Button
+            kind="quiet"
+            label={t('backup.import.title')}
+            onPress={() => router.navigate('/import')}
+          />
+          <Button kind="quiet" label={t('otherApps.title')} onPress={openOtherAppImport} />
+        </View>
       </EmptyState>
     </ScrollView>
   );

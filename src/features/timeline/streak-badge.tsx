@@ -19,7 +19,7 @@ export function StreakBadge() {
   return (
     <View accessible role="img" aria-label={t('timeline.streak', { count })} style={styles.badge}>
       <Icon glyph={Flame} size={18} color={color} />
-      <Text variant="label" color={color}>
+      <Text variant="label" color={color} maxFontSizeMultiplier={1.3}>
         {format.number(count)}
       </Text>
     </View>
