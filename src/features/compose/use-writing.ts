@@ -2,7 +2,7 @@ import { throttle } from 'es-toolkit/function/throttle';
 import { useEffect, useRef, useState } from 'react';
 
 import type { Draft, Writing } from '@/journal/drafts/draft';
-import { autosaveDraft } from '@/journal/drafts/drafts';
+import { autosaveDraft, invalidateDrafts } from '@/journal/drafts/drafts';
 import { useOnAppState } from '@/state/device';
 import { useJournal } from '@/state/journal';
 
@@ -22,7 +22,12 @@ export function useWriting(draft: Draft) {
     }, AUTOSAVE_EVERY_MS),
   );
 
-  useEffect(() => autosave.flush, [autosave]);
+  useEffect(() => {
+    return () => {
+      autosave.flush();
+      void invalidateDrafts(journal);
+    };
+  }, [autosave, journal]);
   useOnAppState(() => {
     // Someone who comes back may have freed the space that the last try lacked.
     if (autosaveError) autosave(latest.current);

@@ -44,8 +44,21 @@ export function changeDraft(
   });
 }
 
-export const autosaveDraft = (journal: Journal, id: string, { mood, note }: Writing) =>
-  changeDraft(journal, id, () => ({ mood, note }));
+/** Invalidates no query, so typing re-renders only its own field. See `invalidateDrafts`. */
+export async function autosaveDraft(
+  journal: Journal,
+  id: string,
+  { mood, note }: Writing,
+): Promise<void> {
+  const updatedAt = timestamp(journal.device);
+  await journal.write([], () =>
+    journal.db.updateTable('drafts').set({ mood, note, updatedAt }).where('id', '=', id).execute(),
+  );
+}
+
+/** Makes draft queries refetch once the queued autosaves have finished. */
+export const invalidateDrafts = (journal: Journal): Promise<void> =>
+  journal.write(['drafts'], () => Promise.resolve());
 
 /** Moves a new entry to an earlier day, or back. A saved entry's day never changes. */
 export const setDraftDay = (journal: Journal, id: string, dayKey: DayKey) =>
