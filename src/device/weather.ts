@@ -1,4 +1,4 @@
-export interface WeatherRecord {
+interface WeatherRecord {
   /** ISO 8601. */
   time: string;
   tempC: number;

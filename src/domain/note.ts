@@ -1,6 +1,6 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 
-export const MAX_NOTE_LENGTH = 280;
+const MAX_NOTE_LENGTH = 280;
 
 /** Counts characters as people see them, so a family emoji is one. */
 export const noteLength = (note: string): number => countGraphemes(note);

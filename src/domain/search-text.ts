@@ -25,7 +25,7 @@ const PLAIN_FORMS: Record<string, string> = {
 const HAS_PLAIN_FORM = new RegExp(`[${Object.keys(PLAIN_FORMS).join('')}]`, 'g');
 
 /** The form in which text is searched. Entries store it, so a change here needs a migration. */
-export const foldForSearch = (text: string): string =>
+const foldForSearch = (text: string): string =>
   text
     .normalize('NFKD')
     .toLowerCase()

@@ -4,7 +4,7 @@ import { StyleSheet, useColorScheme } from 'react-native';
 
 import { DARK, LIGHT, type Colors } from './palette';
 
-export { MOOD_COLORS, MOOD_INK, type Colors } from './palette';
+export { MOOD_COLORS, type Colors } from './palette';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, page: 20, xl: 28 } as const;
 export const radius = { sm: 12, md: 18, lg: 24, pill: 999 } as const;

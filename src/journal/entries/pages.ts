@@ -6,7 +6,7 @@ import type { Journal } from '../journal';
 import { selectEntries, toEntry } from './rows';
 
 /** A point in the journal's order. No entry need stand there. */
-export type Position = Pick<Entry, 'dayKey' | 'sequence'>;
+type Position = Pick<Entry, 'dayKey' | 'sequence'>;
 
 /** The entries on one side of a position, which is itself left out. */
 export interface Cursor {
