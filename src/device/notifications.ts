@@ -10,7 +10,7 @@ export interface Notifications {
   /** `channelName` labels these notifications in Android's settings. */
   requestPermission(channelName: string): Promise<boolean>;
   /** Drops whatever is scheduled or showing, and schedules these instead. */
-  replaceAll(notifications: readonly LocalNotification[]): Promise<void>;
+  replaceAll(notifications: readonly LocalNotification[], channelName: string): Promise<void>;
   /** Reports each tap once, the one that launched the app included. Returns the unsubscriber. */
   onTap(listener: () => void): () => void;
 }

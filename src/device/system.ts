@@ -35,6 +35,8 @@ export interface Display {
   keepAwake(on: boolean): Promise<void>;
   /** Hides the app in the app switcher. On Android this also blocks screenshots. */
   coverInSwitcher(on: boolean): Promise<void>;
+  /** Cancels an iOS share sheet or document picker, which would stay usable above the lock screen. */
+  dismissSystemSheets(): Promise<void>;
 }
 
 export interface System {

@@ -1,4 +1,4 @@
-import type { AuthResult } from '@/device/authenticator';
+import type { AuthOptions, AuthResult } from '@/device/authenticator';
 import type { Device } from '@/device/device';
 import type { PromptEvent } from '@/domain/lock';
 
@@ -26,7 +26,7 @@ export async function trackPrompt<T>(showPrompt: () => Promise<T>): Promise<T> {
   }
 }
 
-function showAuthPrompt(device: Device, options: { reason: string; allowPasscode: boolean }) {
+function showAuthPrompt(device: Device, options: AuthOptions) {
   return trackPrompt(async () => {
     const result = await device.authenticator.authenticate(options);
     if (result === 'success') emitPromptEvent('authenticated');
@@ -34,8 +34,11 @@ function showAuthPrompt(device: Device, options: { reason: string; allowPasscode
   });
 }
 
-export const authenticateWithBiometrics = (device: Device, reason: string): Promise<AuthResult> =>
-  showAuthPrompt(device, { reason, allowPasscode: false });
+export const authenticateWithBiometrics = (
+  device: Device,
+  reason: string,
+  cancelLabel: string,
+): Promise<AuthResult> => showAuthPrompt(device, { reason, cancelLabel, allowPasscode: false });
 
 /** Accepts biometrics or the passcode. Succeeds without a prompt if the phone has no passcode. */
 export async function authenticateOwner(device: Device, reason: string): Promise<AuthResult> {

@@ -11,11 +11,12 @@ export const authenticator: Authenticator = {
     return (await Auth.getEnrolledLevelAsync()) === Auth.SecurityLevel.NONE ? 'none' : 'passcode';
   },
 
-  async authenticate({ reason, allowPasscode }) {
+  async authenticate({ reason, allowPasscode, cancelLabel }) {
     try {
       // The security level stays at its default: Android 9 and 10 crash on "strong" with a passcode.
       const result = await Auth.authenticateAsync({
         promptMessage: reason,
+        cancelLabel,
         disableDeviceFallback: !allowPasscode,
         // An empty label hides a passcode button that would do nothing.
         ...(!allowPasscode && { fallbackLabel: '' }),

@@ -1,4 +1,3 @@
-import { delay } from 'es-toolkit/promise';
 import { reloadAppAsync } from 'expo';
 import { File } from 'expo-file-system';
 import * as Picker from 'expo-image-picker';
@@ -8,14 +7,11 @@ import type { Path } from '@/device/files';
 
 import { errorCode } from './error-code';
 import { ios } from './ios';
-import { removeLeftovers } from './leftovers';
+import { findPickerOutput, removeLeftovers } from './leftovers';
 import { prepare } from './paths';
 
 // At full quality the picker copies the file instead of decoding it.
 const OPTIONS: Picker.ImagePickerOptions = { mediaTypes: ['images'], quality: 1 };
-
-/** On Android the pending result is delivered shortly after the activity is recreated. */
-const PENDING_RESULT_DELAY_MS = 500;
 
 let pendingLaunchCount = 0;
 
@@ -33,6 +29,8 @@ async function takePhoto() {
 }
 
 async function launchPicker(source: PhotoSource) {
+  // `recover` must not mistake an older file for this launch's photo.
+  removeLeftovers();
   pendingLaunchCount++;
   try {
     // The system photo picker needs no permission.
@@ -42,10 +40,9 @@ async function launchPicker(source: PhotoSource) {
   }
 }
 
-async function claim({ assets }: Picker.ImagePickerResult, destination: Path) {
-  const picture = assets?.[0];
-  if (!picture) return false;
-  await new File(picture.uri).move(new File(prepare(destination)), { overwrite: true });
+async function movePicture(uri: string | undefined, destination: Path): Promise<boolean> {
+  if (!uri) return false;
+  await new File(uri).move(new File(prepare(destination)), { overwrite: true });
   removeLeftovers();
   return true;
 }
@@ -54,7 +51,7 @@ export const camera: Camera = {
   async pick(source, destination) {
     const result = await launchPicker(source);
     if (result === 'denied') return result;
-    if (await claim(result, destination)) return 'picked';
+    if (await movePicture(result.assets?.[0]?.uri, destination)) return 'picked';
     // If Android destroyed the activity during an earlier launch, that promise never settles and
     // the module's `isPickerOpen` flag cancels every later launch. Only a reload resets the flag.
     if (!ios && pendingLaunchCount > 0) await reloadAppAsync();
@@ -63,8 +60,9 @@ export const camera: Camera = {
 
   async recover(destination) {
     if (ios) return false;
-    await delay(PENDING_RESULT_DELAY_MS);
     const result = await Picker.getPendingResultAsync();
-    return result && 'assets' in result ? claim(result, destination) : false;
+    const pendingUri = result && 'assets' in result ? result.assets?.[0]?.uri : undefined;
+    // After process death there is no pending result, but the camera has written its output file.
+    return movePicture(pendingUri ?? findPickerOutput()?.uri, destination);
   },
 };

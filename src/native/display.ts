@@ -4,6 +4,8 @@ import { Platform } from 'react-native';
 
 import type { Display } from '@/device/system';
 
+import { ios } from './ios';
+
 const FULL_BLUR = 1;
 
 const secureKeys: string[] = [];
@@ -29,4 +31,5 @@ const blurWhenInactive = (on: boolean) =>
 export const display: Display = {
   keepAwake: (on) => (on ? activateKeepAwakeAsync() : deactivateKeepAwake()),
   coverInSwitcher: Platform.OS === 'ios' ? blurWhenInactive : secureWindow,
+  dismissSystemSheets: async () => ios?.dismissSystemSheets(),
 };

@@ -1,7 +1,7 @@
 import { toast } from 'burnt';
 import { noop } from 'es-toolkit/function';
 import * as Haptics from 'expo-haptics';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import type { Feedback } from '@/device/system';
 
@@ -29,6 +29,9 @@ export const feedback: Feedback = {
     const duration = Platform.OS === 'android' ? ANDROID_LONG : SECONDS[kind];
     const crowded = Platform.OS === 'ios' && title.length > FITS_BESIDE_ICON;
     toast({ title, preset: crowded ? 'none' : kind, duration });
+    // TalkBack announces a system toast by itself; Burnt's iOS view posts no announcement.
+    if (Platform.OS === 'ios')
+      AccessibilityInfo.announceForAccessibilityWithOptions(title, { queue: true });
   },
   haptic(kind) {
     // A phone that lacks the effect rejects.

@@ -10,6 +10,7 @@ export interface Picture {
 
 interface JournalIos {
   excludeFromBackup(folderUri: string): void;
+  dismissSystemSheets(): Promise<void>;
   hasCamera(): Promise<boolean>;
   /** Rejects unless UIKit can decode the file. */
   inspectPicture(uri: string): Promise<Picture>;

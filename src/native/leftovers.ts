@@ -1,9 +1,18 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
+const getImagePickerDirectory = () => new Directory(Paths.cache, 'ImagePicker');
+
+/** The picker creates an empty file before the camera opens, so only a non-empty one is a photo. */
+export function findPickerOutput(): File | undefined {
+  const directory = getImagePickerDirectory();
+  if (!directory.exists) return undefined;
+  return directory.list().find((item): item is File => item instanceof File && item.size > 0);
+}
+
 /** Where the pickers put their copies, which stay there if the app is stopped mid-pick. */
 function pickerFolders() {
-  const pictures = new Directory(Paths.cache, 'ImagePicker');
+  const pictures = getImagePickerDirectory();
   if (Platform.OS !== 'ios') return [pictures];
   const inboxes = new Directory(Paths.document.parentDirectory, 'tmp')
     .list()

@@ -19,6 +19,14 @@ let lastTapped: string | undefined;
 // On Android `granted` stays true when the user turns the app's notifications off.
 const isGranted = ({ status }: Native.NotificationPermissionsStatus) => status === 'granted';
 
+async function ensureChannel(name: string) {
+  if (Platform.OS !== 'android') return;
+  await Native.setNotificationChannelAsync(CHANNEL, {
+    name,
+    importance: Native.AndroidImportance.DEFAULT,
+  });
+}
+
 function createTrigger(time: number, timeZone: string): Native.NotificationTriggerInput {
   const { CALENDAR, DATE } = Native.SchedulableTriggerInputTypes;
   // On Android the library converts every trigger to a fixed instant.
@@ -48,22 +56,19 @@ export const notifications: Notifications = {
   hasPermission: async () => isGranted(await Native.getPermissionsAsync()),
 
   async requestPermission(channelName) {
-    if (Platform.OS === 'android') {
-      await Native.setNotificationChannelAsync(CHANNEL, {
-        name: channelName,
-        importance: Native.AndroidImportance.DEFAULT,
-      });
-    }
+    await ensureChannel(channelName);
     return isGranted(
       await Native.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }),
     );
   },
 
-  async replaceAll(upcoming) {
+  async replaceAll(upcoming, channelName) {
     await replacing.acquire();
     try {
       await Native.cancelAllScheduledNotificationsAsync();
       await Native.dismissAllNotificationsAsync();
+      // A transfer to a new phone restores the reminder setting without the channel.
+      if (upcoming.length > 0) await ensureChannel(channelName);
       const timeZone = clock.timeZone();
       for (const notification of upcoming) await scheduleNotification(notification, timeZone);
     } finally {

@@ -103,6 +103,16 @@ test.describe('locking', () => {
     await expectLocked(page);
   });
 
+  test('the lock dismisses system sheets', async ({ app, page }) => {
+    await openUnlockedApp(app);
+    await page.evaluate(() => {
+      window.phone.device.display.dismissSystemSheets = async () =>
+        (window.hasDismissedSheets = true);
+    });
+    await app.background(120);
+    await expect.poll(() => page.evaluate(() => window.hasDismissedSheets)).toBe(true);
+  });
+
   test('the app switcher shows only the cover', async ({ app, page }) => {
     await openUnlockedApp(app);
     await button(page, 'Choose month').click();

@@ -12,14 +12,19 @@ async function load(os) {
     getPendingResultAsync: vi.fn(async () => null),
   };
   const phone = await loadAdapter('camera', os, { 'expo-image-picker': picker });
-  const result = { canceled: false, assets: [{ uri: phone.put('Caches/ImagePicker/new') }] };
-  return { ...phone, picker, result };
+  const createResult = () => ({
+    canceled: false,
+    assets: [{ uri: phone.put('Caches/ImagePicker/new') }],
+  });
+  return { ...phone, picker, createResult };
 }
 
 test('a picked photo ends up as the only copy', async () => {
-  const { camera, picker, result, put, has, folderAt } = await load('android');
-  put('Caches/ImagePicker/raw');
-  picker.launchCameraAsync.mockResolvedValue(result);
+  const { camera, picker, createResult, put, has, folderAt } = await load('android');
+  picker.launchCameraAsync.mockImplementation(async () => {
+    put('Caches/ImagePicker/raw');
+    return createResult();
+  });
   expect(await camera.pick('camera', 'temp/work/photo')).toBe('picked');
   expect(has('Caches/temp/work/photo')).toBe(true);
   expect(folderAt('Caches/ImagePicker').list()).toEqual([]);
@@ -46,16 +51,37 @@ test('iOS never starts a camera that is not there', async () => {
   expect(picker.launchCameraAsync).not.toHaveBeenCalled();
 });
 
-test('a photo taken while the app was stopped outlasts the tidying at launch', async () => {
-  const { camera, picker, result, put, has } = await load('android');
+test('the cleanup at launch removes only files older than its cutoff', async () => {
+  const { put, has } = await load('android');
+  put('Caches/ImagePicker/new');
   utimesSync(new URL(put('Caches/ImagePicker/old')), 1, 1);
-  (await import('@/native/leftovers')).removeLeftovers(2000);
-  expect(has('Caches/ImagePicker/old')).toBe(false);
 
-  expect(await camera.recover('temp/photo')).toBe(false);
-  picker.getPendingResultAsync.mockResolvedValueOnce(result);
+  (await import('@/native/leftovers')).removeLeftovers(2000);
+
+  expect([has('Caches/ImagePicker/old'), has('Caches/ImagePicker/new')]).toEqual([false, true]);
+});
+
+test("recover takes the picker's pending result", async () => {
+  const { camera, picker, createResult, has } = await load('android');
+  picker.getPendingResultAsync.mockImplementation(async () => createResult());
+
   expect(await camera.recover('temp/photo')).toBe(true);
   expect(has('Caches/temp/photo')).toBe(true);
+});
+
+test("after process death, recover takes the camera's output file", async () => {
+  const { camera, put, has } = await load('android');
+  put('Caches/ImagePicker/output.jpg');
+
+  expect(await camera.recover('temp/photo')).toBe(true);
+  expect(has('Caches/temp/photo')).toBe(true);
+});
+
+test('recover ignores the empty output file of a cancelled capture', async () => {
+  const { camera, put } = await load('android');
+  put('Caches/ImagePicker/output.jpg', '');
+
+  expect(await camera.recover('temp/photo')).toBe(false);
 });
 
 test('cancelling the picker does not reload the app', async () => {

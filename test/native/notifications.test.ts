@@ -8,6 +8,8 @@ const load = async (library) =>
 test('of two overlapping schedules the later stands, less what is already due', async () => {
   const scheduled = [];
   const notifications = await load({
+    AndroidImportance: { DEFAULT: 5 },
+    setNotificationChannelAsync: async () => {},
     SchedulableTriggerInputTypes: { DATE: 'date' },
     cancelAllScheduledNotificationsAsync: async () => scheduled.splice(0),
     dismissAllNotificationsAsync: async () => {},
@@ -50,6 +52,8 @@ async function getScheduledTrigger(os) {
   const { notifications } = await loadAdapter('notifications', os, {
     '@/native/clock': { clock: { timeZone: () => 'Asia/Tokyo' } },
     'expo-notifications': {
+      AndroidImportance: { DEFAULT: 5 },
+      setNotificationChannelAsync: async () => {},
       SchedulableTriggerInputTypes: { DATE: 'date', CALENDAR: 'calendar' },
       cancelAllScheduledNotificationsAsync: async () => {},
       dismissAllNotificationsAsync: async () => {},

@@ -59,6 +59,7 @@ export function createNodeDevice({ root = tempFolder() }: { root?: string } = {}
     display: {
       keepAwake: async (on) => void (controls.keptAwake = on),
       coverInSwitcher: async (on) => void (controls.coveredInSwitcher = on),
+      dismissSystemSheets: async () => {},
     },
     feedback: {
       toast: (title, kind) => void controls.toasts.push({ title, kind }),

@@ -26,4 +26,6 @@ export const system: System = {
 export const display: Display = {
   keepAwake: async (keptAwake) => observed.set({ keptAwake }),
   coverInSwitcher: async (coveredInSwitcher) => observed.set({ coveredInSwitcher }),
+  // Sharing is a download here, so there is no sheet to dismiss.
+  dismissSystemSheets: async () => {},
 };

@@ -26,6 +26,10 @@ export function LockGate({ children }: { children: ReactNode }) {
     return () => void display.coverInSwitcher(false).catch(noop);
   }, [display, lockEnabled]);
 
+  useEffect(() => {
+    if (isLocked) display.dismissSystemSheets().catch(noop);
+  }, [display, isLocked]);
+
   // The keyboard renders above any overlay, and its suggestions can reveal typed text.
   useEffect(() => {
     if (isConcealed) Keyboard.dismiss();

@@ -33,7 +33,7 @@ export function LockSettings() {
 
   const { mutate: setLockEnabled, isPending } = useAction(async (journal, enabled: boolean) => {
     const result = enabled
-      ? await authenticateWithBiometrics(device, t('lock.turnOnReason'))
+      ? await authenticateWithBiometrics(device, t('lock.turnOnReason'), t('common.cancel'))
       : await authenticateOwner(device, t('lock.turnOffReason'));
     if (result === 'success') await updateSettings(journal, { lockEnabled: enabled });
     if (result === 'failure')

@@ -43,7 +43,7 @@ export function ReminderScheduler() {
     }));
     if (isEqual(schedule, lastSchedule.current)) return;
     lastSchedule.current = schedule;
-    notifications.replaceAll(schedule).catch(() => {
+    notifications.replaceAll(schedule, t('reminder.label')).catch(() => {
       // Clearing `lastSchedule` makes the next `syncSchedule` call retry.
       lastSchedule.current = null;
     });

@@ -88,18 +88,20 @@ function NumberGrid({ label, values, formatValue, selectedValue, onSelect }: Num
       <Text variant="caption" color="muted" aria-hidden>
         {label}
       </Text>
-      <View role="radiogroup" aria-label={label} style={styles.grid}>
-        {values.map((value) => (
-          <Choice
-            key={value}
-            role="radio"
-            label={formatValue(value)}
-            accessibilityHint={label}
-            chosen={value === selectedValue}
-            style={styles.cell}
-            onPress={() => onSelect(value)}
-          />
-        ))}
+      <View style={styles.card}>
+        <View role="radiogroup" aria-label={label} style={styles.grid}>
+          {values.map((value) => (
+            <Choice
+              key={value}
+              role="radio"
+              label={formatValue(value)}
+              accessibilityHint={label}
+              chosen={value === selectedValue}
+              style={styles.cell}
+              onPress={() => onSelect(value)}
+            />
+          ))}
+        </View>
       </View>
     </View>
   );
@@ -107,12 +109,8 @@ function NumberGrid({ label, values, formatValue, selectedValue, onSelect }: Num
 
 const useStyles = themedStyles((colors) => ({
   field: { gap: space.xs },
-  grid: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    padding: space.xs,
-    borderRadius: radius.md,
-    backgroundColor: colors.card,
-  },
+  // The grid has no padding of its own, because Yoga ignores it in a percentage `minWidth`.
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  card: { padding: space.xs, borderRadius: radius.md, backgroundColor: colors.card },
   cell: { minWidth: '16.6%', paddingHorizontal: 6 },
 }));

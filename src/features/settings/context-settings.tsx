@@ -2,6 +2,7 @@ import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useDevice } from '@/state/device';
 import { useSettings, useTempUnit, useUpdateSettings } from '@/state/settings';
@@ -39,13 +40,18 @@ export function ContextSettings() {
         onChange={(on) => update({ autoWeather: on })}
       />
       <Row icon={Thermometer} label={t('settings.tempUnit')}>
-        <Segmented
-          label={t('settings.tempUnit')}
-          options={UNITS}
-          value={unit}
-          onChange={(tempUnit) => update({ tempUnit })}
-        />
+        <View style={styles.unitControl}>
+          <Segmented
+            label={t('settings.tempUnit')}
+            options={UNITS}
+            value={unit}
+            onChange={(tempUnit) => update({ tempUnit })}
+          />
+        </View>
       </Row>
     </Section>
   );
 }
+
+// Without a fixed width, Yoga stretches a row of growing children across its whole parent.
+const styles = StyleSheet.create({ unitControl: { width: 124 } });

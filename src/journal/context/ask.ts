@@ -5,6 +5,7 @@ import { WeatherRefusedError, type WeatherProvider } from '@/device/weather';
 import { coarsen, type Coordinates } from '@/domain/coordinates';
 import type { Context } from '@/domain/entry';
 
+import { trackPrompt } from '../owner';
 import { townsNear } from '../places/gazetteer';
 
 const POSITION_TIMEOUT_MS = 10_000;
@@ -14,7 +15,7 @@ const WEATHER_ATTEMPTS = 2;
 /** Null when the user refuses or no fix comes in time. The exact fix never leaves this function. */
 export async function askPlace(location: Location) {
   try {
-    if (!(await location.requestPermission())) return null;
+    if (!(await trackPrompt(() => location.requestPermission()))) return null;
     const fix = await withTimeout(() => location.currentPosition(), POSITION_TIMEOUT_MS);
     const [placeName = null] = await townsNear(fix).catch(() => []);
     return { ...coarsen(fix), placeName };
