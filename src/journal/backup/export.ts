@@ -13,6 +13,7 @@ import { removeQuietly } from '../media/photos';
 import { sweepMedia } from '../media/sweep';
 import { MEDIA_FOLDER, mediaFile, PHOTO_SUBFOLDERS, WORK_FOLDER } from '../storage/paths';
 import { MANIFEST_NAME, writeManifest } from './manifest';
+import { repairPhoto } from './repair-media';
 
 const EXPORTS_FOLDER = `${WORK_FOLDER}/exports`;
 
@@ -60,12 +61,13 @@ async function readBack(
 ) {
   const members = await archiver.list(file).catch(() => []);
   const fileBytes = (await files.size(file)) ?? 0;
+  const mediaMembers = members.filter(({ name }) => media.has(name));
   const whole =
-    members.filter(({ name }) => media.has(name)).length === media.size &&
+    mediaMembers.length === media.size &&
     sumBy(members, ({ size }) => size) === bytes &&
     fileBytes > bytes;
   if (!whole) throw new JournalError('exportIncomplete', { cause: { fileBytes, bytes } });
-  return { fileBytes, emptyMedia: members.filter(({ name, size }) => !size && media.has(name)) };
+  return { fileBytes, mediaMembers };
 }
 
 async function build(journal: Journal, folder: Path, request: ExportRequest): Promise<Backup> {
@@ -93,18 +95,25 @@ async function build(journal: Journal, folder: Path, request: ExportRequest): Pr
   const { password, signal, onProgress } = request;
   await device.archiver.pack(sources, file, { password, signal, onProgress });
 
-  const { fileBytes, emptyMedia } = await readBack(device, file, media, bytes);
-  if (emptyMedia.length > 0) {
-    // A power cut can leave a photo empty. It counts as lost, or this backup would read as damaged.
-    for (const { name } of emptyMedia) await files.remove(mediaFile(name));
+  const { fileBytes, mediaMembers } = await readBack(device, file, media, bytes);
+  const newlyHeld = await db
+    .selectFrom('entries')
+    .select(['id', 'updatedAt', 'photoPath'])
+    .where('backedUp', '=', sql.lit(0))
+    .execute();
+
+  // The other photos were checked by an earlier export or import.
+  const uncheckedPhotos = new Set(newlyHeld.map(({ photoPath }) => photoPath));
+  let repairedCount = 0;
+  for (const member of mediaMembers) {
+    const needsCheck = member.size === 0 || uncheckedPhotos.has(member.name);
+    if (needsCheck && (await repairPhoto(files, member))) repairedCount++;
+  }
+  if (repairedCount > 0) {
     await files.remove(file);
     return build(journal, folder, request);
   }
-  const newlyHeld = await db
-    .selectFrom('entries')
-    .select(['id', 'updatedAt'])
-    .where('backedUp', '=', sql.lit(0))
-    .execute();
+
   const lostPhotos = rows.filter(({ photoPath }) => photoPath !== ifStored(photoPath)).length;
   stopIfCancelled(request);
   return {

@@ -74,8 +74,8 @@ function photoStager({ journal: { device }, folder }: ImportJob, unpacked: Map<M
 
   return async (photoMember?: Member, thumbMember?: Member): Promise<StagedPhoto | null> => {
     const photo = await take(photoMember);
-    const thumb = photo && ((await take(thumbMember)) ?? (await rebuildThumbnail(photo)));
-    return photo && thumb ? { photo, thumb } : null;
+    const thumb = (await take(thumbMember)) ?? (photo && (await rebuildThumbnail(photo)));
+    return thumb ? { photo, thumb } : null;
   };
 }
 
@@ -101,7 +101,7 @@ export async function readBackup(job: ImportJob, archive: Archive): Promise<Impo
   await eachInTurn(partOf(job, UNPACKED, 1), listed, async ({ photoPath, thumbPath, ...entry }) => {
     const photo = find(photoPath);
     const staged = await stage(photo, find(thumbPath));
-    const intact = staged !== null || photoPath === null;
+    const intact = Boolean(staged?.photo) || photoPath === null;
     (intact ? entries : photo ? damage.unreadable : damage.missing).push({ ...entry, staged });
   });
   return { source: 'backup', entries, ...(entries.length < listed.length && { damage }) };

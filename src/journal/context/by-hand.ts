@@ -11,13 +11,18 @@ export const removeContext = (journal: Journal, draftId: string) =>
     weatherByHand: 0,
   }));
 
-/** A blank name leaves the entry without one. */
+/** A blank `name` also clears the coordinates, which would otherwise be displayed instead. */
 export const setPlace = (journal: Journal, draftId: string, name: string) =>
-  changeDraft(journal, draftId, (row) => ({
-    placeName: name.trim() || null,
-    placeByHand: 1,
-    contextStatus: row.contextStatus === 'pending' ? 'pending' : 'done',
-  }));
+  changeDraft(journal, draftId, (row) => {
+    const placeName = name.trim();
+    if (placeName === '')
+      return { placeName: null, lat: null, lon: null, placeByHand: 1, contextStatus: 'done' };
+    return {
+      placeName,
+      placeByHand: 1,
+      contextStatus: row.contextStatus === 'pending' ? 'pending' : 'done',
+    };
+  });
 
 export const setWeather = (
   journal: Journal,

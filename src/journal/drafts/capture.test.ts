@@ -137,3 +137,16 @@ test('with no photo to recover, the next capture works as usual', async () => {
   expect(await recoverCapture(journal)).toBeNull();
   expect((await writeEntry(journal)).dayKey).toBe('2026-06-03');
 });
+
+test('a photo that could not be stored on a full disk becomes a draft once space is freed', async () => {
+  const { camera } = journal.device;
+  const originalPick = camera.pick;
+  camera.pick = (...args) => originalPick(...args).finally(() => (controls.storageFull = true));
+  await expect(capturePhoto(journal, 'camera')).rejects.toMatchObject({ problem: 'storageFull' });
+  await expect(recoverCapture(journal)).rejects.toMatchObject({ problem: 'storageFull' });
+
+  controls.storageFull = false;
+  await recoverCapture(journal);
+
+  expect(await draftPictures()).toMatchObject([{ width: 640 }, { width: 400 }]);
+});

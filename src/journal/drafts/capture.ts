@@ -3,6 +3,7 @@ import type { Path } from '@/device/files';
 
 import { nextSequence } from '../entries/entries';
 import { blameFullStorage, JournalError } from '../errors';
+import { needRoom } from '../import/job';
 import { today, type Journal } from '../journal';
 import { removeQuietly } from '../media/photos';
 import { CAPTURE_FOLDER } from '../storage/paths';
@@ -38,6 +39,7 @@ export function capturePhoto(
     await journal.write([], () =>
       db.replaceInto('capture').values({ id: 1, picturePath, dayKey, draftId }).execute(),
     );
+    let keepPicture = false;
     try {
       const outcome = await device.camera
         .pick(source, picturePath)
@@ -46,15 +48,21 @@ export function capturePhoto(
         );
       if (outcome !== 'picked') return outcome;
       return { draftId: await receivePicture(journal, picturePath, target) };
+    } catch (error) {
+      // `picturePath` may be the only copy, so it waits for `recoverCapture` until space is freed.
+      keepPicture = error instanceof JournalError && error.problem === 'storageFull';
+      throw error;
     } finally {
-      await removeQuietly(device, [CAPTURE_FOLDER]);
-      // A target that stays behind is harmless, as no picture answers to it.
-      await forgetTarget(journal).catch(() => {});
+      if (!keepPicture) {
+        await removeQuietly(device, [CAPTURE_FOLDER]);
+        // A leftover `capture` row is harmless without its picture.
+        await forgetTarget(journal).catch(() => {});
+      }
     }
   });
 }
 
-/** Finishes a capture during which the system stopped the app. Gives the draft's id, if any. */
+/** Finishes a capture interrupted by process death or full storage. Returns the draft's id, if any. */
 export async function recoverCapture(journal: Journal): Promise<string | null> {
   const { db, device } = journal;
   if (journal.isRunning('recovery')) return null;
@@ -69,6 +77,7 @@ export async function recoverCapture(journal: Journal): Promise<string | null> {
     const arrived =
       (await device.files.size(picturePath)) || (await device.camera.recover(picturePath));
     if (!arrived) return null;
+    await needRoom(device.files, 0);
     try {
       // Forgotten first, so that a picture which crashes the decoder cannot do so at every start.
       await forgetTarget(journal);

@@ -10,14 +10,17 @@ import { mergeFile, prepareFile, replaceWithFile } from '../../../test/support/i
 import {
   allEntries,
   newJournal,
+  relaunch,
   seedEntries,
   startDraft,
   storedFiles,
   type TestJournal,
 } from '../../../test/support/journal';
 import { drawPhoto } from '../../../test/support/photos';
+import { autosaveDraft } from '../drafts/drafts';
+import { startEdit } from '../drafts/edits';
 import { readSettings, updateSettings } from '../settings';
-import { filesOf, MEDIA_FOLDER, mediaFile } from '../storage/paths';
+import { DATABASE_FILE, filesOf, MEDIA_FOLDER, mediaFile } from '../storage/paths';
 import { replaceWithImport } from './apply';
 import { summariseImport } from './summary';
 
@@ -129,6 +132,59 @@ describe('Replace', () => {
       lostByReplace: 1,
       revertedByReplace: 1,
     });
+  });
+
+  test('counts an unsaved edit as a change that would be lost', async () => {
+    const [{ id }] = await seedEntries(journal, [{ dayKey }]);
+    const archive = await saveBackup(journal);
+    await startEdit(journal, id);
+    await autosaveDraft(journal, id, { mood: 5, note: 'Not saved yet' });
+
+    expect(await summariseImport(journal, await prepareFile(journal, archive))).toMatchObject({
+      revertedByReplace: 1,
+    });
+  });
+
+  test('counts a photo that the backup lacks as a change that would be lost', async () => {
+    await seedEntries(journal, [{ id: 'a', dayKey }]);
+    const archive = await createBackupWith([{ id: 'a', dayKey, photoPath: null }]);
+
+    expect(await summariseImport(journal, await prepareFile(journal, archive))).toMatchObject({
+      revertedByReplace: 1,
+    });
+  });
+
+  test('keeps the old photos when both the commit and the rollback fail', async () => {
+    await seedEntries(journal, [{ dayKey }]);
+    const expected = await snapshotTable(journal);
+    const { database } = journal.device;
+    const connection = await database.open(DATABASE_FILE);
+    const execute = (sql, parameters) =>
+      ['commit', 'rollback'].includes(sql)
+        ? Promise.reject(new Error('EIO'))
+        : connection.execute(sql, parameters);
+    vi.spyOn(database, 'open').mockResolvedValueOnce({ ...connection, execute });
+    const failingJournal = await relaunch(journal);
+
+    await expect(
+      replaceWithFile(failingJournal, await createBackupWith([{ dayKey }])),
+    ).rejects.toThrow('EIO');
+
+    expect(await snapshotTable(await relaunch(failingJournal))).toEqual(expected);
+  });
+
+  test('restores 3,650 entries without reading any photo into memory', async () => {
+    const sourceJournal = await newJournal();
+    await seedEntries(
+      sourceJournal,
+      Array.from({ length: 3650 }, (_, index) => ({ dayKey: addDays(dayKey, -index) })),
+    );
+    const readFile = vi.spyOn(journal.device.files, 'read');
+
+    await replaceWithFile(journal, await saveBackup(sourceJournal));
+
+    expect(await snapshotTable(journal)).toEqual(await snapshotTable(sourceJournal));
+    expect(readFile).not.toHaveBeenCalled();
   });
 
   test('keeps the settings', async () => {

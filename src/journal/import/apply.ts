@@ -30,8 +30,9 @@ const PHOTO_COLUMNS = ['photoPath', 'thumbPath'] as const;
 async function moveIn(device: Device, { staged, ...entry }: IncomingEntry): Promise<Entry> {
   if (!staged) return { ...entry, photoPath: null, thumbPath: null };
   const paths = newPhotoPaths(device);
-  await device.files.move(staged.photo, mediaFile(paths.photoPath));
   await device.files.move(staged.thumb, mediaFile(paths.thumbPath));
+  if (!staged.photo) return { ...entry, ...paths, photoPath: null };
+  await device.files.move(staged.photo, mediaFile(paths.photoPath));
   return { ...entry, ...paths };
 }
 
@@ -84,16 +85,17 @@ export async function mergeImport(
     const arrived: Entry[] = [];
     await eachInTurn(job, prepared.entries, async (entry) => {
       const local = present.get(entry.id);
-      if (!local || (entry.staged && !(await hasPhoto(local.photoPath))))
+      if (!local || (entry.staged?.photo && !(await hasPhoto(local.photoPath))))
         arrived.push(await moveIn(device, entry));
     });
 
     const [healed, added] = partition(arrived, ({ id }) => present.has(id));
+    const backupStatus = prepared.source === 'backup' ? {} : { backedUp: 0 };
     await db.transaction().execute(async (tx) => {
       for (const { id, photoPath, thumbPath } of healed)
         await tx
           .updateTable('entries')
-          .set({ photoPath, thumbPath })
+          .set({ photoPath, thumbPath, ...backupStatus })
           .where('id', '=', id)
           .execute();
       await addEntries(tx, added, prepared);

@@ -6,7 +6,7 @@ import { WrongPasswordError, type ArchiveMember } from '@/device/archiver';
 import type { Files, Path } from '@/device/files';
 
 import { JournalError } from '../errors';
-import { needRoom, stopIfCancelled, type Job } from './job';
+import { eachInTurn, needRoom, partOf, stopIfCancelled, type Job } from './job';
 import { LIMITS, MEGABYTE } from './limits';
 import type { ImportJob } from './prepared';
 import { ImportRefusal } from './refusal';
@@ -112,8 +112,11 @@ export async function openArchive(job: ImportJob, file: Path): Promise<Archive> 
       begun++;
     }
     const rest = batch.slice(Math.max(begun - 1, 0));
-    for (const part of [...chunk(rest.slice(0, 2), 1), ...chunk(rest.slice(2), NAMES_PER_CALL)])
-      await unpackAround(part, broken);
+    const retryBatches = [...chunk(rest.slice(0, 2), 1), ...chunk(rest.slice(2), NAMES_PER_CALL)];
+    const remainingProgress = partOf(progress ?? {}, begun / batch.length, 1);
+    await eachInTurn(remainingProgress, retryBatches, (retryBatch) =>
+      unpackAround(retryBatch, broken),
+    );
   }
 
   const unpack: Archive['unpack'] = async (wanted, progress) => {

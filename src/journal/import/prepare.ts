@@ -25,8 +25,20 @@ async function recognise(job: ImportJob, file: Path, wrappings = 0): Promise<Imp
   return content;
 }
 
+async function readKnownFormat(job: ImportJob, archive: Archive): Promise<ImportContent | null> {
+  try {
+    return (await readBackup(job, archive)) ?? (await readExportArchive(job, archive));
+  } catch (error) {
+    // A Day One journal named "Manifest" is exported as Manifest.json.
+    const isForeignManifest = error instanceof ImportRefusal && error.reason === 'foreignManifest';
+    const content = isForeignManifest ? await readExportArchive(job, archive) : null;
+    if (!content) throw error;
+    return content;
+  }
+}
+
 async function readZip(job: ImportJob, archive: Archive, wrappings: number) {
-  const content = (await readBackup(job, archive)) ?? (await readExportArchive(job, archive));
+  const content = await readKnownFormat(job, archive);
   if (content) return content;
 
   const [inner, another] = archive.members.filter(({ path }) => /\.(zip|daylio)$/i.test(path));

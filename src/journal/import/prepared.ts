@@ -24,7 +24,8 @@ export interface ImportJob extends ImportRequest {
 
 /** Finished JPEGs in the import's folder. They are moved, so no two entries may share one. */
 export interface StagedPhoto {
-  photo: Path;
+  /** Null if only the thumbnail survives. */
+  photo: Path | null;
   thumb: Path;
 }
 

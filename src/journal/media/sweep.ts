@@ -5,7 +5,10 @@ import { purgeDeletedText } from '../storage/checkpoint';
 import { DRAFTS_FOLDER, MEDIA_FOLDER, PHOTO_SUBFOLDERS, UNFINISHED_FOLDER } from '../storage/paths';
 
 async function removeStrays({ db, device }: Journal, table: 'entries' | 'drafts', folder: Path) {
-  const rows = await db.selectFrom(table).select(['photoPath', 'thumbPath']).execute();
+  // After a failed rollback, `begin` throws here, so uncommitted rows never decide what is removed.
+  const rows = await db
+    .transaction()
+    .execute((tx) => tx.selectFrom(table).select(['photoPath', 'thumbPath']).execute());
   const inUse = new Set(rows.flatMap((row) => [row.photoPath, row.thumbPath]));
   for (const subfolder of PHOTO_SUBFOLDERS) {
     for (const name of await device.files.list(`${folder}/${subfolder}`)) {

@@ -61,6 +61,12 @@ test.each([
     ['Entry 1', 'Entry 2'],
     1,
   ],
+  [
+    'a Day One journal named Manifest',
+    await createZip({ 'Manifest.json': DAY_ONE_JSON }),
+    ['Entry 1'],
+    0,
+  ],
   ['an extracted Day One journal', `\ufeff${DAY_ONE_JSON}`, ['Entry 1'], 0],
   ['a Daylio backup with absolute member names', await createZip(DAYLIO_MEMBERS), ['Café'], 1],
   [

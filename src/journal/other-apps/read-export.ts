@@ -24,7 +24,7 @@ interface ExportFormat {
 const FORMATS: readonly ExportFormat[] = [
   {
     source: 'dayOne',
-    signatures: [/^\W*"/, /"entries"\s*:\s*\[/, /"(metadata|creationDate)"/],
+    signatures: [/^\W*"/, /"entries"\s*:\s*\[/, /"(metadata|creationDate|text|richText|photos)"/],
     parseText: parseDayOneJournal,
   },
   // Base64 text that starts with "{" begins with "ew" or "ey".

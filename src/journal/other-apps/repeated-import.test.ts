@@ -14,6 +14,7 @@ import {
   buildDayOneJson,
 } from '../../../test/support/other-apps';
 import { drawPhoto, inspectPhoto } from '../../../test/support/photos';
+import { countNotBackedUp } from '../backup/status';
 import { mediaFile } from '../storage/paths';
 
 // Each checksum is also its photo's width, which identifies the photo after the import.
@@ -112,6 +113,18 @@ test("a Daylio backup adds its photos to the entries imported from Daylio's CSV"
     { note: 'First words', mood: 4, checksum: '10' },
     { note: '', mood: null, checksum: '20' },
   ]);
+});
+
+test('an entry that gains a photo from another app needs a new backup', async () => {
+  await mergeFile(journal, buildDaylioCsv(['2024-03-05,5 March,Tuesday,20:15,good,,,']));
+  await saveBackup(journal);
+  const backup = buildDaylioBackup([buildDaylioEntry({ assets: [1] })], {
+    assets: [{ id: 1, type: 1, checksum: '10' }],
+  });
+
+  await mergeFile(journal, await createZip({ 'backup.daylio': backup, ...PHOTO_MEMBERS }));
+
+  expect(await countNotBackedUp(journal)).toBe(1);
 });
 
 test("a later CSV requests a mapping only for its new entries' custom moods", async () => {

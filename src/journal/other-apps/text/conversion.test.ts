@@ -50,6 +50,7 @@ describe('Markdown', () => {
     ['- One\n  - Inner\n- Two', '• One\n  • Inner\n• Two'],
     ['- [x] Packed\n- [ ] Left', '✓ Packed\n☐ Left'],
     ['- One\n\n- [ ] Two', '• One\n☐ Two'],
+    ['~~~ What a day\nWe swam.', 'What a day\nWe swam.'],
     ['3. Three\n7. Seven', '3. Three\n7. Seven'],
     ['    Indented\\.', 'Indented.'],
     ['```\nlet a_b = *c;\n```', 'let a_b = *c;'],

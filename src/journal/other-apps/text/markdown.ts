@@ -82,7 +82,8 @@ function renderBlockToken(token: MarkedToken): string {
     case 'list':
       return token.items.map(renderListItem).join('\n');
     case 'code':
-      return token.text;
+      // `lang` is the text after the opening fence, as in "~~~ What a day ~~~".
+      return token.lang ? `${token.lang}\n${token.text}` : token.text;
     case 'hr':
       return '———';
     default:
