@@ -1,7 +1,8 @@
 import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FormScrollView } from './form-scroll-view';
 import { space, themedStyles } from './theme';
 
 interface Props {
@@ -35,13 +36,9 @@ export function Screen({
         {layout === 'fixed' ? (
           <View style={styles.fixed}>{children}</View>
         ) : (
-          <ScrollView
-            ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles[layout]}
-          >
+          <FormScrollView ref={scrollRef} contentContainerStyle={styles[layout]}>
             {children}
-          </ScrollView>
+          </FormScrollView>
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </KeyboardAvoidingView>

@@ -1,12 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import { use, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './button';
 import { Concealed } from './concealed';
+import { FormScrollView } from './form-scroll-view';
 import { Text } from './text';
 import { radius, space, themedStyles } from './theme';
 
@@ -57,13 +58,9 @@ export function Sheet({ title, onClose, footer, children }: Props) {
             </Text>
             <IconButton label={t('common.close')} icon={X} onPress={onClose} />
           </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            bounces={false}
-            contentContainerStyle={styles.content}
-          >
+          <FormScrollView bounces={false} contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </FormScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>

@@ -1,16 +1,35 @@
+import { use, useRef } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
+import { FocusedInputContext } from './form-scroll-view';
 import { Notice } from './notice';
 import { Text } from './text';
 import { radius, space, themedStyles, useColors } from './theme';
 
 /** A bare input in the theme's colours. */
-export function Input({ label, style, ...props }: TextInputProps & { label: string }) {
+export function Input({
+  label,
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}: TextInputProps & { label: string }) {
   const colors = useColors();
+  const inputRef = useRef<TextInput>(null);
+  const setFocusedInput = use(FocusedInputContext);
   return (
     <TextInput
       autoComplete="off"
       {...props}
+      ref={inputRef}
+      onFocus={(event) => {
+        setFocusedInput(inputRef.current);
+        onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        setFocusedInput(null);
+        onBlur?.(event);
+      }}
       aria-label={label}
       placeholderTextColor={colors.muted}
       cursorColor={colors.accent}

@@ -157,6 +157,18 @@ test.describe('with five entries', () => {
     expect((await app.observed()).keptAwake).toBe(false);
   });
 
+  test('closing an unsaved backup asks for confirmation', async ({ app, page }) => {
+    await openExportScreen(page);
+    await button(page, 'Export backup').click();
+    await expect(getHeading(page, 'Your backup is ready')).toBeVisible();
+
+    await button(page, 'Close').click();
+    await button(page, 'Leave').click();
+
+    await expect(tab(page, 'Settings')).toBeVisible();
+    await expect.poll(() => app.files('temp/work/exports')).toEqual([]);
+  });
+
   test('a shared backup counts once the user confirms it', async ({ app, page }) => {
     await button(page, 'Back up now').click();
     await button(page, 'Export backup').click();

@@ -2,8 +2,10 @@ import FolderDown from 'lucide-react-native/icons/folder-down';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import Share from 'lucide-react-native/icons/share';
 import { useNavigation } from 'expo-router';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LeaveGuard } from '@/features/common/leave-guard';
 import { goBack } from '@/features/common/navigation';
 import { useFormat } from '@/i18n/locale';
 import type { Backup } from '@/journal/backup/export';
@@ -22,14 +24,16 @@ export function ExportReady({ backup, guarded }: { backup: Backup; guarded: bool
   const format = useFormat();
   const navigation = useNavigation();
   const { feedback } = useDevice();
+  const isSaved = useRef(false);
 
-  function finish() {
+  function finishExport() {
+    isSaved.current = true;
     feedback.toast(t('backup.export.saved'), 'done');
     if (navigation.isFocused()) goBack();
   }
-  const save = useAction(saveBackupToFolder, (saved) => saved && finish());
+  const save = useAction(saveBackupToFolder, (saved) => saved && finishExport());
   const share = useAction(shareBackup);
-  const confirm = useAction(markBackupSaved, finish);
+  const confirm = useAction(markBackupSaved, finishExport);
   const shared = share.isSuccess;
   useKeepAwake(save.isPending);
 
@@ -73,6 +77,12 @@ export function ExportReady({ backup, guarded }: { backup: Backup; guarded: bool
           [t('backup.export.size'), format.bytes(backup.bytes)],
           [t('backup.password.label'), t(guarded ? 'backup.password.set' : 'backup.password.none')],
         ]}
+      />
+      <LeaveGuard
+        isFinished={() => isSaved.current}
+        title={t('backup.leave.unsavedTitle')}
+        message={t('backup.leave.unsavedMessage')}
+        confirmLabel={t('backup.leave.confirm')}
       />
     </FlowScreen>
   );

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { LeaveGuard } from '@/features/common/leave-guard';
 import { Button } from '@/ui/button';
 import type { Glyph } from '@/ui/icon';
 import { Text } from '@/ui/text';
@@ -50,6 +51,11 @@ export function Working({ icon, title, percent, onCancel }: Props) {
       <Text aria-hidden variant="caption" color="muted" centered>
         {t('backup.percent', { percent })}
       </Text>
+      <LeaveGuard
+        title={t('backup.leave.runningTitle')}
+        message={t('backup.leave.runningMessage')}
+        confirmLabel={t('backup.leave.confirm')}
+      />
     </FlowScreen>
   );
 }

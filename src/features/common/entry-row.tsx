@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { hasWeather, type Entry } from '@/domain/entry';
 import { firstLine } from '@/domain/note';
 import { useFormat } from '@/i18n/locale';
+import { useDevice } from '@/state/device';
 import { useTempUnit } from '@/state/settings';
 import { useToday } from '@/state/today';
 import { MoodFace } from '@/ui/mood-face';
@@ -37,7 +38,8 @@ export function EntryRow({ entry, line, onPhotoTouch, ...props }: Props) {
   const day = format.relativeDay(entry.dayKey, useToday());
   const words = (line ?? firstLine(entry.note)).slice(0, LONGEST_LINE);
   const place = format.place(entry);
-  const pending = entry.contextStatus === 'pending' && !hasWeather(entry);
+  const hasWeatherProvider = useDevice().weather !== null;
+  const pending = hasWeatherProvider && entry.contextStatus === 'pending' && !hasWeather(entry);
   const weather = pending ? t('context.weatherPending') : format.weather(entry, unit);
 
   return (

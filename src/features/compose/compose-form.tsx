@@ -1,10 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type ScrollView } from 'react-native';
+import { Keyboard } from 'react-native';
 
+import type { PhotoSource } from '@/device/camera';
+import { LeaveGuard } from '@/features/common/leave-guard';
 import { goBack, openTimeline, type ReturnTarget } from '@/features/common/navigation';
 import { useIsLocked } from '@/features/lock/lock-context';
+import { capturePhoto } from '@/journal/drafts/capture';
 import type { Draft } from '@/journal/drafts/draft';
 import { discardDraft } from '@/journal/drafts/drafts';
 import { saveDraft, writingProblem } from '@/journal/drafts/save';
@@ -19,7 +22,6 @@ import { TrashButton } from '@/ui/trash-button';
 import { ContextChip } from './context-chip';
 import { DayControl } from './day-control';
 import { DraftPhoto } from './draft-photo';
-import { LeaveGuard } from './leave-guard';
 import { MoodRow } from './mood-row';
 import { NoteField } from './note-field';
 import { useWriting } from './use-writing';
@@ -33,12 +35,9 @@ export function ComposeForm({ draft }: { draft: Draft }) {
   const [problem, setProblem] = useState<ReturnType<typeof writingProblem>>(null);
   const finished = useRef(false);
 
-  const scroll = useRef<ScrollView>(null);
-  useEffect(() => {
-    const listener = Keyboard.addListener('keyboardDidShow', () => scroll.current?.scrollToEnd());
-    return () => listener.remove();
-  }, []);
-
+  const replacePhoto = useAction((journal, source: PhotoSource) =>
+    capturePhoto(journal, source, { draftId: draft.id }),
+  );
   const discard = useAction(discardDraft, () => {
     finished.current = true;
     goBack();
@@ -68,7 +67,13 @@ export function ComposeForm({ draft }: { draft: Draft }) {
   };
 
   const leaveGuard = (
-    <LeaveGuard atRisk={Boolean(writing.autosaveError)} isFinished={() => finished.current} />
+    <LeaveGuard
+      enabled={Boolean(writing.autosaveError)}
+      isFinished={() => finished.current}
+      title={t('compose.leaveTitle')}
+      message={t('compose.leaveMessage')}
+      confirmLabel={t('compose.leave')}
+    />
   );
   // Only the fields unmount: after a failed autosave, `writing` has the only copy of the note.
   if (isLocked) return leaveGuard;
@@ -77,7 +82,6 @@ export function ComposeForm({ draft }: { draft: Draft }) {
   const notice = problem ? t(`errors.${problem}`) : error ? describeError(t, error) : null;
   return (
     <Screen
-      scrollRef={scroll}
       header={
         <TopBar leave="close" onLeave={goBack} center={<DayControl draft={draft} />}>
           {draft.kind === 'new' && (
@@ -98,11 +102,20 @@ export function ComposeForm({ draft }: { draft: Draft }) {
               {notice}
             </Notice>
           ) : null}
-          <Button label={t('compose.save')} busy={save.isPending} onPress={trySave} />
+          <Button
+            label={t('compose.save')}
+            busy={save.isPending || replacePhoto.isPending}
+            onPress={trySave}
+          />
         </>
       }
     >
-      <DraftPhoto draftId={draft.id} photo={draft.photo} />
+      <DraftPhoto
+        photo={draft.photo}
+        isReplacing={replacePhoto.isPending}
+        isCameraDenied={replacePhoto.data === 'denied'}
+        onReplace={replacePhoto.mutate}
+      />
       <MoodRow
         getInitialMood={() => writing.read().mood}
         highlighted={problem === 'moodMissing'}

@@ -7,21 +7,23 @@ import type { PhotoSource } from '@/device/camera';
 import type { Path } from '@/device/files';
 import { OpenSettingsButton } from '@/features/common/open-settings-button';
 import { Photo } from '@/features/common/photo';
-import { capturePhoto } from '@/journal/drafts/capture';
-import { useAction } from '@/state/action';
 import { IconButton } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { radius, space, themedStyles, useColors } from '@/ui/theme';
 
+interface Props {
+  photo: Path | null;
+  isReplacing: boolean;
+  isCameraDenied: boolean;
+  onReplace: (source: PhotoSource) => void;
+}
+
 /** The draft's photo, with the two ways to replace it. An imported entry may have none yet. */
-export function DraftPhoto({ draftId, photo }: { draftId: string; photo: Path | null }) {
+export function DraftPhoto({ photo, isReplacing, isCameraDenied, onReplace }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { accent } = useColors();
-  const replace = useAction((journal, source: PhotoSource) =>
-    capturePhoto(journal, source, { draftId }),
-  );
   return (
     <>
       <View style={photo ? styles.photo : styles.noPhoto}>
@@ -35,24 +37,22 @@ export function DraftPhoto({ draftId, photo }: { draftId: string; photo: Path | 
           aria-label={t(photo ? 'compose.replacePhoto' : 'compose.addPhoto')}
           style={styles.sources}
         >
-          {replace.isPending && (
-            <ActivityIndicator aria-hidden color={accent} style={styles.spinner} />
-          )}
+          {isReplacing && <ActivityIndicator aria-hidden color={accent} style={styles.spinner} />}
           <IconButton
             label={t('capture.takePhoto')}
             icon={Camera}
             size={19}
-            onPress={() => replace.mutate('camera')}
+            onPress={() => onReplace('camera')}
           />
           <IconButton
             label={t('capture.chooseFromGallery')}
             icon={Images}
             size={19}
-            onPress={() => replace.mutate('gallery')}
+            onPress={() => onReplace('gallery')}
           />
         </View>
       </View>
-      {replace.data === 'denied' && (
+      {isCameraDenied && (
         <View>
           <Notice kind="status">{t('capture.deniedMessage')}</Notice>
           <OpenSettingsButton />

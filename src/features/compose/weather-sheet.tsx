@@ -52,7 +52,7 @@ export function WeatherSheet({ draftId, context, onClose }: Props) {
   return (
     <Sheet
       title={t('context.weather')}
-      onClose={onClose}
+      onClose={finish}
       footer={<Button label={t('common.done')} onPress={finish} />}
     >
       <Choices label={t('context.skies')}>

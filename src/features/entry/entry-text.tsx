@@ -18,7 +18,8 @@ export function EntryText({ entry }: { entry: Entry }) {
   const { t } = useTranslation();
   const format = useFormat();
   const unit = useTempUnit();
-  const minute = minuteOfEntry(entry, useDevice().clock.timeZone());
+  const device = useDevice();
+  const minute = minuteOfEntry(entry, device.clock.timeZone());
   const facts = [
     yearOf(entry.dayKey),
     minute !== null && format.time(minute),
@@ -30,7 +31,7 @@ export function EntryText({ entry }: { entry: Entry }) {
   const place = format.place(entry) ?? (lacksLocation ? t('context.noLocation') : null);
   const weather =
     format.weather(entry, unit) ??
-    (entry.contextStatus === 'pending' ? t('context.weatherPending') : null);
+    (device.weather && entry.contextStatus === 'pending' ? t('context.weatherPending') : null);
 
   return (
     <>

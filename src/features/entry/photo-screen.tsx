@@ -33,8 +33,9 @@ export function PhotoScreen() {
   const zoom = useZoom();
 
   if (entry === undefined) return null;
-  if (!entry?.photoPath) return <BackToTimeline />;
-  const { photoPath, dayKey } = entry;
+  const photoPath = entry?.photoPath ?? entry?.thumbPath;
+  if (!entry || !photoPath) return <BackToTimeline />;
+  const { dayKey } = entry;
   return (
     <Theme scheme="dark">
       <StatusBar style="light" />

@@ -150,7 +150,7 @@ async function tourBackup({ app, page, t, clickButton, visitScreen }: TourContex
   await clickButton('backup.summary.replace');
   await visitScreen('replace sheet', 'backup.replace.title');
   await clickButton('backup.replace.confirm');
-  await visitScreen('import result', 'common.done');
+  await visitScreen('import result', 'backup.import.finished');
   await clickButton('common.close');
 
   const members = await readZipMembers(archive, 'secret');
