@@ -51,6 +51,17 @@ module.exports = defineConfig([
       '@typescript-eslint/no-floating-promises': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
       'no-console': 'error',
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^es-toolkit(/[^/]+)?$',
+              message: 'Import each function by its own path: Metro bundles a whole index file.',
+            },
+          ],
+        },
+      ],
       'no-restricted-globals': [
         'error',
         ...['crypto', 'Temporal'].map((name) => ({ name, message: NOT_IN_HERMES })),

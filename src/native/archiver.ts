@@ -1,5 +1,5 @@
-import { noop } from 'es-toolkit/function';
-import { sumBy } from 'es-toolkit/math';
+import { noop } from 'es-toolkit/function/noop';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import * as Zip from 'react-native-zip-archive';
 
 import { WrongPasswordError, type Archiver } from '@/device/archiver';

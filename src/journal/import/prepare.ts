@@ -65,7 +65,10 @@ export async function prepareImport(
       { ...request, journal, folder, fileName: pickedFile.name },
       file,
     );
-    if (content.entries.length === 0 && !content.damage) throw new ImportRefusal('noEntries');
+    if (content.entries.length === 0 && !content.damage)
+      throw new ImportRefusal(
+        content.omissionCounts?.unreadableEntry ? 'exportDamaged' : 'noEntries',
+      );
     if (content.source !== 'backup') parseEntries(entrySchema, content.entries);
     stopIfCancelled(request);
     return { ...content, folder };

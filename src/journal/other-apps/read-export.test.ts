@@ -94,6 +94,7 @@ test.each([
 test.each([
   ['a CSV in Latin-1', 'notUtf8', Buffer.from(DAYLIO_CSV, 'latin1')],
   ['a CSV in UTF-16', 'notUtf8', Buffer.from(`\ufeff${DAYLIO_CSV}`, 'utf16le')],
+  ['a journal with only invalid entries', 'exportDamaged', buildDayOneJson([{ text: 'No date' }])],
   ['a CSV without rows', 'noEntries', buildDaylioCsv([])],
   ['a workbook', 'workbook', await createZip({ 'xl/workbook.xml': '<workbook/>' })],
   [

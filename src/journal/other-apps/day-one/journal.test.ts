@@ -34,6 +34,10 @@ test('maps the text, tags, location and weather, and leaves the mood null', () =
   });
 });
 
+test('a number written as a string is read as a number', () => {
+  expect(parseFields({ weather: { temperatureCelsius: '11' } }).tempC).toBe(11);
+});
+
 test('an entry without content stays empty', () => {
   const fields = parseFields({ text: undefined, photos: undefined, location: {} });
   expect(fields).toMatchObject({ note: '', placeName: null, contextStatus: 'unavailable' });

@@ -16,8 +16,9 @@ import { mapWeatherCode } from './weather';
 const optionalString = z.string().nullish();
 const optionalArray = z.array(z.unknown()).nullish();
 const isoDateTime = z.iso.datetime({ offset: true });
+const numeric = z.union([z.number(), z.string().trim().min(1).transform(Number)]);
 const createBoundedNumber = (limit: number) =>
-  z.number().min(-limit).max(limit).nullable().catch(null);
+  numeric.pipe(z.number().min(-limit).max(limit)).nullable().catch(null);
 
 const entrySchema = z.object({
   uuid: z.string().trim().min(1),
