@@ -55,6 +55,19 @@ test('the month picker reaches a month eleven years back, and the tab returns to
   await expect(monthTitle(page)).toHaveText('June 2026');
 });
 
+test('a jump to a recent month is not displaced by the cards above the newest entry', async ({
+  app,
+  page,
+}) => {
+  await app.seed(days(20));
+  await monthTitle(page).click();
+  await button(page, 'May 2026').click();
+
+  await expect(day(page, 2)).toBeAttached();
+  await expect(day(page, 2)).not.toBeInViewport({ ratio: 0.1 });
+  await expect(monthTitle(page)).toHaveText('May 2026');
+});
+
 test('scrolling far down and back skips no entry and keeps few rows mounted', async ({
   app,
   page,

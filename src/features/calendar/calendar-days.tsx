@@ -31,7 +31,7 @@ export function LoggedDay({ summary, isToday }: { summary: DaySummary; isToday: 
       onPress={() => openEntry(coverEntryId)}
       style={styles.day}
     >
-      {isStacked && <View style={[styles.tile, styles.backTile]} />}
+      {isStacked && <View style={styles.backTile} />}
       <Thumbnail entry={{ thumbPath, mood }} style={[styles.tile, isStacked && styles.frontTile]} />
       <DayNumber
         day={dayKey}
@@ -93,11 +93,14 @@ const useStyles = themedStyles((colors) => ({
   tile: { position: 'absolute', top: 2, right: 2, bottom: 2, left: 2, borderRadius: 11 },
   frontTile: { bottom: 2 + STACK_OFFSET },
   backTile: {
-    left: 6,
-    right: 6,
-    top: '50%',
-    borderRadius: 8,
-    backgroundColor: `${colors.muted}80`,
+    position: 'absolute',
+    left: 9,
+    right: 9,
+    bottom: 2,
+    height: STACK_OFFSET - 1,
+    borderBottomLeftRadius: 8,
+    borderBottomRightRadius: 8,
+    backgroundColor: `${colors.muted}66`,
   },
   emptyTile: { borderWidth: 1, borderStyle: 'dashed', borderColor: `${colors.muted}66` },
   emptyTodayTile: { backgroundColor: colors.accentSoft },

@@ -63,7 +63,7 @@ export function EntryRow({ entry, line, onPhotoTouch, ...props }: Props) {
         <Text variant="label" style={styles.day}>
           {day}
         </Text>
-        {words ? <Text numberOfLines={1}>{words}</Text> : null}
+        {words ? <Text numberOfLines={2}>{words}</Text> : null}
         {place || weather ? (
           <View style={styles.context}>
             {place ? (

@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 import type { Entry } from '@/domain/entry';
 import { Photo } from '@/features/common/photo';
 import { filesOf, MEDIA_FOLDER } from '@/journal/storage/paths';
-import { useColors } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
 /** A phone camera's upright frame. Anything taller stands whole inside it. */
@@ -15,7 +14,6 @@ const WIDEST = 3;
 
 export function EntryPhoto({ entry }: { entry: Entry }) {
   const { t } = useTranslation();
-  const { card } = useColors();
   const [aspectRatio, setAspectRatio] = useState(1);
   const files = filesOf(MEDIA_FOLDER, entry);
   if (files.length === 0) return null;
@@ -24,7 +22,7 @@ export function EntryPhoto({ entry }: { entry: Entry }) {
     <Touchable
       aria-label={t('entry.openPhoto')}
       onPress={() => router.navigate({ pathname: '/photo/[id]', params: { id: entry.id } })}
-      style={{ aspectRatio, backgroundColor: card }}
+      style={{ aspectRatio }}
     >
       {/* The thumbnail lies beneath, and shows until the photo has been decoded. */}
       {[...files].reverse().map((path) => (

@@ -30,7 +30,7 @@ interface Props {
 export function TimelineList({ jump, onMonthInView }: Props) {
   const format = useFormat();
   const startCapture = useStartCapture();
-  const { items, atNewest, loadOlder, loadNewer } = useTimeline(jump);
+  const { items, showCards, loadOlder, loadNewer } = useTimeline(jump);
   const [revealedId, setRevealedId] = useState<string | null>(null);
   const [held, setHeld] = useState(false);
   const [listHeight, setListHeight] = useState(0);
@@ -63,7 +63,7 @@ export function TimelineList({ jump, onMonthInView }: Props) {
           </Text>
         )
       }
-      ListHeaderComponent={atNewest ? TimelineCards : null}
+      ListHeaderComponent={showCards ? TimelineCards : null}
       maintainVisibleContentPosition={HOLD_ENTRIES_STILL}
       onFirstVisibleItemChanged={({ item }) => onMonthInView(item.month)}
       onStartReached={loadNewer}

@@ -2,7 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 
 import { monthOf, type DayKey, type MonthKey } from '@/domain/days';
 import type { Entry } from '@/domain/entry';
-import { FROM_NEWEST, fromEndOf, readPage, type Page } from '@/journal/entries/pages';
+import { FROM_NEWEST, fromEndOf, readPage, type Cursor, type Page } from '@/journal/entries/pages';
 import { useJournal } from '@/state/journal';
 
 /** Pages this far from the screen are let go, so a long scroll takes no more memory than a short one. */
@@ -43,14 +43,16 @@ export function useTimeline(jump: Jump) {
       getPreviousPageParam: (page) => page.newer,
       maxPages: PAGES_KEPT,
       gcTime: 0,
-      select: withMonthHeaders,
     },
   );
   // Cancelling a read that a write has set off would leave outdated pages in the list.
   const politely = { cancelRefetch: false };
+  // Cards that appeared above prepended pages would push the jump's target down the screen.
+  const hasPrependedPages =
+    jump.to !== null && (data?.pageParams[0] as Cursor | undefined)?.side === 'newer';
   return {
-    items: data,
-    atNewest: !hasPreviousPage,
+    items: data && withMonthHeaders(data),
+    showCards: !hasPreviousPage && !hasPrependedPages,
     loadOlder: () => void (hasNextPage && fetchNextPage(politely)),
     loadNewer: () => void (hasPreviousPage && fetchPreviousPage(politely)),
   };
