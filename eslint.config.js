@@ -42,6 +42,7 @@ module.exports = defineConfig([
       ],
     },
   },
+  { files: ['src/**/*.test.ts'], rules: { 'import/no-restricted-paths': 'off' } },
   {
     files: ['src/**/*.{ts,tsx}'],
     ignores: ['**/*.test.*'],
