@@ -1,6 +1,5 @@
 import { useIsFocused, useScrollToTop } from 'expo-router';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { getSelectableMonths } from '@/domain/calendar';
@@ -8,8 +7,8 @@ import { addMonths, monthOf, type MonthKey } from '@/domain/days';
 import { useFormat } from '@/i18n/locale';
 import { useMonths } from '@/state/queries';
 import { useToday } from '@/state/today';
-import { TitleBar } from '@/ui/headers';
 import { MonthPicker } from '@/ui/month-picker';
+import { MonthTitleBar } from '@/ui/month-title-bar';
 import { Screen } from '@/ui/screen';
 import { Stepper } from '@/ui/stepper';
 import { Swipeable } from '@/ui/swipeable';
@@ -18,7 +17,6 @@ import { space } from '@/ui/theme';
 import { CalendarMonth } from './calendar-month';
 
 export function CalendarScreen() {
-  const { t } = useTranslation();
   const format = useFormat();
   const currentMonth = monthOf(useToday());
   const loggedMonths = useMonths({ subscribed: useIsFocused() }) ?? [];
@@ -44,18 +42,11 @@ export function CalendarScreen() {
       layout="bleed"
       aboveTabBar
       header={
-        <TitleBar
-          title={format.month(month, 'withYear')}
-          choice={{
-            label: t('common.chooseMonth'),
-            shortTitle: format.month(month, 'shortWithYear'),
-            onPress: () => setIsPickerOpen(true),
-          }}
-        >
+        <MonthTitleBar month={month} onOpenPicker={() => setIsPickerOpen(true)}>
           <View style={styles.stepper}>
             <Stepper unit="month" {...pagingHandlers} />
           </View>
-        </TitleBar>
+        </MonthTitleBar>
       }
     >
       <Swipeable {...pagingHandlers} style={styles.page}>

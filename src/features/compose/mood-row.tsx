@@ -22,11 +22,11 @@ export function MoodRow({ getInitialMood, highlighted, onChange }: Props) {
   const styles = useStyles();
   const format = useFormat();
   const { feedback } = useDevice();
-  const [chosen, setChosen] = useState(getInitialMood);
+  const [selectedMood, setSelectedMood] = useState(getInitialMood);
 
-  function choose(mood: Mood) {
+  function selectMood(mood: Mood) {
     feedback.haptic('selection');
-    setChosen(mood);
+    setSelectedMood(mood);
     onChange(mood);
   }
 
@@ -44,15 +44,15 @@ export function MoodRow({ getInitialMood, highlighted, onChange }: Props) {
           <Touchable
             key={mood}
             role="radio"
-            aria-checked={mood === chosen}
-            onPress={() => choose(mood)}
+            aria-checked={mood === selectedMood}
+            onPress={() => selectMood(mood)}
             style={styles.mood}
           >
-            <RingedMoodFace mood={mood} size={48} chosen={mood === chosen} />
+            <RingedMoodFace mood={mood} size={48} chosen={mood === selectedMood} />
             <Text
               variant="caption"
-              color={mood === chosen ? 'text' : 'muted'}
-              strong={mood === chosen}
+              color={mood === selectedMood ? 'text' : 'muted'}
+              strong={mood === selectedMood}
               maxFontSizeMultiplier={1.3}
             >
               {format.mood(mood)}

@@ -4,12 +4,11 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { monthOf, type DayKey, type MonthKey } from '@/domain/days';
-import { useFormat } from '@/i18n/locale';
 import { useIsEmpty, useMonths } from '@/state/queries';
 import { useToday } from '@/state/today';
 import { IconButton } from '@/ui/button';
-import { TitleBar } from '@/ui/headers';
 import { MonthPicker } from '@/ui/month-picker';
+import { MonthTitleBar } from '@/ui/month-title-bar';
 import { Screen } from '@/ui/screen';
 
 import { DraftBanner } from './draft-banner';
@@ -20,7 +19,6 @@ import type { Jump } from './use-timeline';
 
 export function TimelineScreen() {
   const { t } = useTranslation();
-  const format = useFormat();
   const today = useToday();
   const isEmpty = useIsEmpty();
   const [jump, setJump] = useState<Jump>({ to: null, count: 0 });
@@ -51,21 +49,14 @@ export function TimelineScreen() {
       layout="fixed"
       aboveTabBar
       header={
-        <TitleBar
-          title={format.month(month, 'withYear')}
-          choice={{
-            label: t('common.chooseMonth'),
-            shortTitle: format.month(month, 'shortWithYear'),
-            onPress: () => setChoosingMonth(true),
-          }}
-        >
+        <MonthTitleBar month={month} onOpenPicker={() => setChoosingMonth(true)}>
           <IconButton
             label={t('search.title')}
             icon={Search}
             onPress={() => router.navigate('/search')}
           />
           <StreakBadge />
-        </TitleBar>
+        </MonthTitleBar>
       }
     >
       <DraftBanner />
