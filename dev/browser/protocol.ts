@@ -1,5 +1,5 @@
 // What the browser entry, its panel and the browser tests agree on. Node can load this file.
-import type { AuthResult } from '@/device/authenticator';
+import type { AuthResult, Enrolment } from '@/device/authenticator';
 import type { Device } from '@/device/device';
 import type { LocalNotification } from '@/device/notifications';
 import type { AppState } from '@/device/system';
@@ -14,7 +14,7 @@ export interface StandIns {
   camera: 'allowed' | 'refused' | 'broken';
   location: 'allowed' | 'refused' | 'hangs';
   notifications: 'allowed' | 'refused';
-  enrolment: 'biometrics' | 'passcode' | 'none';
+  enrolment: Enrolment;
   authResult: AuthResult | 'hangs';
   /** `fails` is transient and `refuses` is final. `none`, as in a release, applies from launch. */
   weather: 'works' | 'slow' | 'hangs' | 'fails' | 'refuses' | 'none';

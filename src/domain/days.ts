@@ -35,6 +35,14 @@ export function isDayKey(value: unknown): value is DayKey {
   return !Number.isNaN(dayNumber(value)) && addDays(value, 0) === value;
 }
 
+type DatePart = number | string;
+
+/** `month` is one-based. Returns null unless the parts form a valid date with a four-digit year. */
+export function buildDayKey(year: DatePart, month: DatePart, day: DatePart): DayKey | null {
+  const dayKey = `${year}-${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`;
+  return isDayKey(dayKey) ? dayKey : null;
+}
+
 /** 0 is Sunday. */
 export const weekdayOf = (day: DayKey): number => dayToDate(day).getUTCDay();
 

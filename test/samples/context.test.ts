@@ -5,10 +5,10 @@ import { skyOf } from '@/domain/weather';
 import en from '@/i18n/catalogues/en.json';
 import { townsNear } from '@/journal/places/gazetteer';
 
-import { SAMPLES_DIR } from './samples-dir';
+import { getSamplePath } from './samples-dir';
 
 const linesOf = (name: string) =>
-  readFileSync(`${SAMPLES_DIR}/samples/${name}`, 'utf8').split('\n').filter(Boolean);
+  readFileSync(getSamplePath(name), 'utf8').split('\n').filter(Boolean);
 
 test('at least 40 of the 42 spots get the right place', async () => {
   const spots = linesOf('places.tsv').slice(1);

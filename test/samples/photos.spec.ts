@@ -3,9 +3,9 @@ import sharp from 'sharp';
 import { expect, test, type AppDriver } from '../browser/support';
 import { finishEntry, startEntry } from '../browser/support/controls';
 import { inspectPhoto } from '../support/photos';
-import { SAMPLES_DIR } from './samples-dir';
+import { getSamplePath } from './samples-dir';
 
-const CAMERA = `${SAMPLES_DIR}/samples/photos/camera`;
+const CAMERA = getSamplePath('photos/camera');
 
 /** Gives the stored photo and thumbnail. */
 async function saveWith(app: AppDriver, name: string) {

@@ -9,10 +9,11 @@ import { createTranslator } from '@/i18n/translator';
 import { exportBackup } from '@/journal/backup/export';
 import { saveBackupToFolder } from '@/journal/backup/hand-over';
 import type { Job } from '@/journal/import/job';
-import { DRAFTS_FOLDER, JOURNAL_FOLDER, MEDIA_FOLDER } from '@/journal/storage/paths';
+import { DRAFTS_FOLDER, filesOf, JOURNAL_FOLDER, MEDIA_FOLDER } from '@/journal/storage/paths';
 
-import type { TestJournal } from './journal';
+import { newJournal, seedEntries, type TestJournal } from './journal';
 import type { NodeDevice } from './node-device';
+import { drawPhoto } from './photos';
 
 export function renderTestAlbum(entries: readonly Entry[], locale = 'en-GB') {
   const { t, language } = createTranslator(locale);
@@ -72,3 +73,16 @@ export function createSelfCancellingJob(): Job {
     },
   };
 }
+
+/** Gives every image different bytes, so that a snapshot detects swapped files. */
+export async function createJournalWith(entryFields) {
+  const seededJournal = await newJournal();
+  const entries = await seedEntries(seededJournal, entryFields);
+  const imagePaths = entries.flatMap((entry) => filesOf(MEDIA_FOLDER, entry));
+  for (const [index, path] of imagePaths.entries())
+    await seededJournal.device.files.write(path, await drawPhoto({ width: 8 + index, height: 8 }));
+  return seededJournal;
+}
+
+export const createBackupWith = async (entryFields) =>
+  saveBackup(await createJournalWith(entryFields));

@@ -5,7 +5,13 @@ import { addDays } from '@/domain/days';
 import { CONTEXT_STATUSES } from '@/domain/entry';
 import { MOODS } from '@/domain/mood';
 
-import { createSelfCancellingJob, saveBackup, snapshotTable } from '../../../test/support/backups';
+import {
+  createBackupWith,
+  createJournalWith,
+  createSelfCancellingJob,
+  saveBackup,
+  snapshotTable,
+} from '../../../test/support/backups';
 import { mergeFile, prepareFile, replaceWithFile } from '../../../test/support/imports';
 import {
   allEntries,
@@ -16,13 +22,9 @@ import {
   storedFiles,
   type TestJournal,
 } from '../../../test/support/journal';
-import { drawPhoto } from '../../../test/support/photos';
-import { autosaveDraft } from '../drafts/drafts';
-import { startEdit } from '../drafts/edits';
 import { readSettings, updateSettings } from '../settings';
 import { DATABASE_FILE, filesOf, MEDIA_FOLDER, mediaFile } from '../storage/paths';
 import { replaceWithImport } from './apply';
-import { summariseImport } from './summary';
 
 const dayKey = '2026-06-01';
 
@@ -37,18 +39,6 @@ let journal: TestJournal;
 beforeEach(async () => {
   journal = await newJournal();
 });
-
-/** Gives every image different bytes, so that a snapshot detects swapped files. */
-async function createJournalWith(entryFields) {
-  const seededJournal = await newJournal();
-  const entries = await seedEntries(seededJournal, entryFields);
-  const imagePaths = entries.flatMap((entry) => filesOf(MEDIA_FOLDER, entry));
-  for (const [index, path] of imagePaths.entries())
-    await seededJournal.device.files.write(path, await drawPhoto({ width: 8 + index, height: 8 }));
-  return seededJournal;
-}
-
-const createBackupWith = async (entryFields) => saveBackup(await createJournalWith(entryFields));
 
 const readRowsAndFiles = async (journal: TestJournal) => ({
   rows: await snapshotTable(journal),
@@ -110,50 +100,6 @@ describe('Merge', () => {
 });
 
 describe('Replace', () => {
-  test('is summarised with the number of entries it would delete or revert', async () => {
-    const unchanged = { id: 'unchanged', dayKey };
-    const edited = { id: 'edited', dayKey };
-    await seedEntries(journal, [
-      unchanged,
-      { ...edited, updatedAt: '2026-06-02T08:00:00.000Z' },
-      { dayKey },
-    ]);
-    const archive = await createBackupWith([
-      unchanged,
-      edited,
-      { dayKey: '2015-05-04', photoPath: null },
-    ]);
-
-    expect(await summariseImport(journal, await prepareFile(journal, archive))).toEqual({
-      entries: 3,
-      photos: 2,
-      days: { first: '2015-05-04', last: dayKey },
-      known: 2,
-      lostByReplace: 1,
-      revertedByReplace: 1,
-    });
-  });
-
-  test('counts an unsaved edit as a change that would be lost', async () => {
-    const [{ id }] = await seedEntries(journal, [{ dayKey }]);
-    const archive = await saveBackup(journal);
-    await startEdit(journal, id);
-    await autosaveDraft(journal, id, { mood: 5, note: 'Not saved yet' });
-
-    expect(await summariseImport(journal, await prepareFile(journal, archive))).toMatchObject({
-      revertedByReplace: 1,
-    });
-  });
-
-  test('counts a photo that the backup lacks as a change that would be lost', async () => {
-    await seedEntries(journal, [{ id: 'a', dayKey }]);
-    const archive = await createBackupWith([{ id: 'a', dayKey, photoPath: null }]);
-
-    expect(await summariseImport(journal, await prepareFile(journal, archive))).toMatchObject({
-      revertedByReplace: 1,
-    });
-  });
-
   test('keeps the old photos when both the commit and the rollback fail', async () => {
     await seedEntries(journal, [{ dayKey }]);
     const expected = await snapshotTable(journal);

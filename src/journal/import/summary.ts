@@ -1,4 +1,4 @@
-import type { DayKey } from '@/domain/days';
+import type { DayRange } from '@/domain/days';
 
 import { hasPendingEdit } from '../drafts/edits';
 import type { Journal } from '../journal';
@@ -8,7 +8,7 @@ export interface ImportSummary {
   entries: number;
   photos: number;
   /** Null if there are no entries. */
-  days: { first: DayKey; last: DayKey } | null;
+  days: DayRange | null;
   /** Entries that the journal has already, which Merge skips. */
   known: number;
   /** Present entries that the file lacks, which Replace deletes. */

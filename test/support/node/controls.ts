@@ -1,4 +1,4 @@
-import type { AuthResult } from '@/device/authenticator';
+import type { AuthResult, Enrolment } from '@/device/authenticator';
 import type { LocalNotification } from '@/device/notifications';
 import type { AppState, Lifecycle, Region } from '@/device/system';
 import type { Coordinates } from '@/domain/coordinates';
@@ -26,7 +26,7 @@ export interface Controls {
   /** Absolute paths of copies, outside the device's root. */
   savedFiles: string[];
   sharedFiles: string[];
-  enrolment: 'biometrics' | 'passcode' | 'none';
+  enrolment: Enrolment;
   authResult: AuthResult;
   notificationsAllowed: boolean;
   scheduled: LocalNotification[];

@@ -1,7 +1,7 @@
 import { toByteArray } from 'base64-js';
 import { z } from 'zod';
 
-import { HOUR_MS, isDayKey, MINUTE_MS } from '@/domain/days';
+import { buildDayKey, HOUR_MS, MINUTE_MS } from '@/domain/days';
 import type { Mood } from '@/domain/mood';
 
 import type { OmissionKind, ParsedExport } from '../external-entry';
@@ -37,8 +37,6 @@ const entrySchema = z.object({
   assets: z.array(z.number()).default([]),
 });
 
-const formatTwoDigits = (value: number) => String(value).padStart(2, '0');
-
 const decodeBase64 = (base64: string) =>
   new TextDecoder().decode(toByteArray(base64.replace(/\s/g, '')));
 
@@ -55,9 +53,8 @@ export function parseDaylioBackup(base64: string, deviceTimeZone: string): Parse
   const omissions: OmissionKind[] = [];
   for (const rawEntry of backup.dayEntries) {
     const entry = entrySchema.safeParse(rawEntry).data;
-    const dayKey =
-      entry && `${entry.year}-${formatTwoDigits(entry.month + 1)}-${formatTwoDigits(entry.day)}`;
-    if (!entry || !isDayKey(dayKey)) {
+    const dayKey = entry && buildDayKey(entry.year, entry.month + 1, entry.day);
+    if (!entry || !dayKey) {
       omissions.push('unreadableEntry');
       continue;
     }

@@ -2,7 +2,14 @@
 
 import { maxBy } from 'es-toolkit/array/maxBy';
 
-import { addDays, getDayOfMonth, isDayKey, weekdayOf, type DayKey } from '@/domain/days';
+import {
+  addDays,
+  buildDayKey,
+  getDayOfMonth,
+  isDayKey,
+  weekdayOf,
+  type DayKey,
+} from '@/domain/days';
 
 import { ImportRefusal } from '../../import/refusal';
 import type { CsvRow } from './csv-table';
@@ -22,9 +29,8 @@ function parseDate(value: string, order: FieldOrder): DayKey | null {
   const getField = (letter: string) => fields[order.indexOf(letter)] ?? '';
   const year = getField('y').length === 2 ? `20${getField('y')}` : getField('y');
   const monthNameIndex = MONTH_NAMES.indexOf(getField('m').slice(0, 3));
-  const month = monthNameIndex === -1 ? getField('m') : String(monthNameIndex + 1);
-  const day = `${year}-${month.padStart(2, '0')}-${getField('d').padStart(2, '0')}`;
-  return isDayKey(day) ? day : null;
+  const month = monthNameIndex === -1 ? getField('m') : monthNameIndex + 1;
+  return buildDayKey(year, month, getField('d'));
 }
 
 /** In any language, the only one- or two-digit number in the `date` column ("30 May") is the day. */
